@@ -1,0 +1,65 @@
+import type { common as english } from '../en/common';
+
+export const common: typeof english = {
+  back: 'Zurück',
+  cancel: 'Abbrechen',
+  close: 'Schließen',
+  delete: 'Löschen',
+  done: 'Fertig',
+  edit: 'Bearbeiten',
+  save: 'Speichern',
+  share: 'Teilen',
+  tryAgain: 'Erneut versuchen',
+  loading: 'Wird geladen',
+  clearSearch: 'Suche leeren',
+  labelWithCount: '{{label}}, {{count}} neu',
+  labelWithNew: '{{label}}, neu',
+  offline: 'Offline',
+  errorState: {
+    title: 'Das hat nicht geklappt',
+    message: 'Etwas ist schiefgelaufen. Bitte versuchen Sie es gleich noch einmal.',
+  },
+  offlineState: {
+    title: 'Sie sind offline',
+    message:
+      'Das ist noch nicht auf Ihrem Handy gespeichert. Es wird geladen, sobald Sie wieder verbunden sind.',
+  },
+  notFoundState: {
+    title: 'Das ist nicht mehr verfügbar',
+    message: 'Vielleicht wurde es entfernt, oder der Link ist veraltet.',
+    action: 'Zurückgehen',
+  },
+  gallery: {
+    title: 'Bilder',
+    position: '{{position}} von {{total}}',
+    previous: 'Vorheriges Bild',
+    next: 'Nächstes Bild',
+    zoomIn: 'Vergrößern',
+    zoomOut: 'Verkleinern',
+  },
+  form: {
+    required: 'Bitte füllen Sie dieses Feld aus.',
+    invalid: 'Bitte prüfen Sie diese Eingabe.',
+    invalidEmail: 'Geben Sie eine E-Mail-Adresse wie anna@example.org ein.',
+    tooShort: 'Verwenden Sie mindestens {{count}} Zeichen.',
+    tooLong: 'Verwenden Sie höchstens {{count}} Zeichen.',
+    chooseDate: 'Datum wählen',
+    chooseTime: 'Uhrzeit wählen',
+    clearField: '{{label}} leeren',
+  },
+  tabs: {
+    news: 'Aktuelles',
+    board: 'Pinnwand',
+    service: 'Service',
+    manage: 'Verwalten',
+    profile: 'Profil',
+  },
+  browser: {
+    openExternally: 'Im Browser öffnen',
+    previousPage: 'Vorherige Seite',
+    errorTitle: 'Die Seite wurde nicht geladen',
+    errorMessage: 'Die Website antwortet nicht. Bitte versuchen Sie es gleich noch einmal.',
+    offlineMessage: 'Diese Seite braucht eine Verbindung zum Internet.',
+    cannotOpen: 'Auf diesem Handy gibt es keine App, die das öffnen kann.',
+  },
+};

@@ -1,0 +1,6 @@
+export { toneNames, type ToneName } from './colors';
+export { createStyles } from './createStyles';
+export { resolveColor, type ColorName, type Theme } from './createTheme';
+export { floatingShadow, radii, sizes, spacing, transitionDuration } from './metrics';
+export { ThemeProvider, useTheme, type Appearance } from './ThemeProvider';
+export { fonts, type TextVariant } from './typography';
