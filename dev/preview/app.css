@@ -1,0 +1,53 @@
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+@font-face {
+  font-family: PlusJakartaSans-Medium;
+  src: url('../../src/assets/fonts/PlusJakartaSans-Medium.ttf');
+}
+
+@font-face {
+  font-family: PlusJakartaSans-Bold;
+  src: url('../../src/assets/fonts/PlusJakartaSans-Bold.ttf');
+}
+
+@font-face {
+  font-family: PlusJakartaSans-ExtraBold;
+  src: url('../../src/assets/fonts/PlusJakartaSans-ExtraBold.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+body {
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+}
+
+/* A phone's scroll indicators take no layout space. */
+* {
+  scrollbar-width: none;
+}
+
+/*
+ * native-stack sets display: none on covered screens. FlashList then measures rows of 0 px,
+ * mounts all of them and resets its offset.
+ */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
+/* safe-area-context reads the insets from the padding of this element. */
+.simulated-phone body > [style*='safe-area-inset'] {
+  padding: 47px 0 34px !important;
+}
