@@ -7,27 +7,27 @@ export interface NetworkState {
 }
 
 export interface Network {
-  getState(): Promise<NetworkState>;
+  getState: () => Promise<NetworkState>;
   /** `listener` may also receive a state that has not changed. */
-  subscribe(listener: (state: NetworkState) => void): Unsubscribe;
+  subscribe: (listener: (state: NetworkState) => void) => Unsubscribe;
 }
 
 export interface AppState {
-  isForeground(): boolean;
+  isForeground: () => boolean;
   /** `listener` is called on changes only. A system prompt does not end the foreground state. */
-  subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
+  subscribe: (listener: (isForeground: boolean) => void) => Unsubscribe;
 }
 
 export interface Locale {
   /** BCP 47 tags such as `de-AT`, most preferred first. */
-  getPreferredLanguages(): string[];
+  getPreferredLanguages: () => string[];
 }
 
 export interface Permissions {
   /** Opens the app's page in the system settings, where a denied permission can be granted. */
-  openSettings(): Promise<void>;
+  openSettings: () => Promise<void>;
 }
 
 export interface Splash {
-  hide(): Promise<void>;
+  hide: () => Promise<void>;
 }

@@ -8,7 +8,7 @@ export type PositionResult =
 
 export interface Location {
   /** Never prompts. */
-  hasPermission(): Promise<boolean>;
+  hasPermission: () => Promise<boolean>;
   /** Prompts for the permission if it is undetermined, and never rejects. */
-  getCurrentPosition(): Promise<PositionResult>;
+  getCurrentPosition: () => Promise<PositionResult>;
 }

@@ -26,15 +26,15 @@ export interface ScheduledNotification extends LocalNotification {
 /** Displays notifications on this device. It has no connection to the server. */
 export interface Notifier {
   /** Never prompts. The value can change while the app is in the background. */
-  getPermission(): Promise<NotificationPermission>;
-  requestPermission(): Promise<NotificationPermission>;
+  getPermission: () => Promise<NotificationPermission>;
+  requestPermission: () => Promise<NotificationPermission>;
   /** Displays nothing without the permission. */
-  show(notification: LocalNotification): Promise<void>;
+  show: (notification: LocalNotification) => Promise<void>;
   /**
    * Replaces all scheduled notifications with the earliest `MAX_SCHEDULED_NOTIFICATIONS` of
    * `notifications` that are still in the future.
    */
-  replaceScheduled(notifications: ScheduledNotification[]): Promise<void>;
+  replaceScheduled: (notifications: ScheduledNotification[]) => Promise<void>;
   /** A press that precedes the first listener, as on a cold start, is delivered to that listener. */
-  subscribeToPress(listener: (data: NotificationData) => void): Unsubscribe;
+  subscribeToPress: (listener: (data: NotificationData) => void) => Unsubscribe;
 }

@@ -37,18 +37,18 @@ export type MediaPickResult<File extends PickedMedia = PickedMedia> =
 
 /** Each method asks for the permissions that it needs, and never rejects. */
 export interface MediaPicker {
-  takePhoto(): Promise<MediaPickResult<PickedImage>>;
+  takePhoto: () => Promise<MediaPickResult<PickedImage>>;
   /** Android treats `maxDurationSeconds` as a hint, so check the result's duration. */
-  recordVideo(maxDurationSeconds: number): Promise<MediaPickResult<PickedVideo>>;
+  recordVideo: (maxDurationSeconds: number) => Promise<MediaPickResult<PickedVideo>>;
   /** One image from the gallery. */
-  pickImage(): Promise<MediaPickResult<PickedImage>>;
+  pickImage: () => Promise<MediaPickResult<PickedImage>>;
   /** One image or video from the gallery. */
-  pickImageOrVideo(): Promise<MediaPickResult>;
+  pickImageOrVideo: () => Promise<MediaPickResult>;
 }
 
 export type DocumentType = 'pdf' | 'ics' | 'csv' | 'xlsx';
 
 export interface DocumentPicker {
   /** Never rejects. Some file providers ignore `types`, so the server checks the content. */
-  pickDocument(types: DocumentType[]): Promise<PickResult<PickedFile>>;
+  pickDocument: (types: DocumentType[]) => Promise<PickResult<PickedFile>>;
 }

@@ -9,11 +9,11 @@ export interface VideoProps {
   posterUri?: string;
   accessibilityLabel: string;
   style?: StyleProp<ViewStyle>;
-  onError(): void;
+  onError: () => void;
 }
 
 export interface WebViewHandle {
-  goBack(): void;
+  goBack: () => void;
 }
 
 /** Fills its parent. Change its `key` to reload. */
@@ -23,12 +23,12 @@ export interface WebViewProps {
   accessibilityLabel: string;
   ref?: Ref<WebViewHandle>;
   /** Decides on each main-frame navigation away from `uri`. */
-  shouldLoad(url: string): boolean;
-  onNavigate(page: { url: string; canGoBack: boolean }): void;
+  shouldLoad: (url: string) => boolean;
+  onNavigate: (page: { url: string; canGoBack: boolean }) => void;
   /** `progress` runs from 0 to 1. */
-  onProgress(progress: number): void;
+  onProgress: (progress: number) => void;
   /** The main frame failed to load, or answered with an HTTP error. */
-  onError(): void;
+  onError: () => void;
 }
 
 /** A top-to-bottom overlay without children, which ignores touches. */
@@ -53,8 +53,8 @@ export interface DatePickerProps {
   title: string;
   confirmLabel: string;
   cancelLabel: string;
-  onConfirm(value: string): void;
-  onCancel(): void;
+  onConfirm: (value: string) => void;
+  onCancel: () => void;
 }
 
 export interface PlatformComponents {

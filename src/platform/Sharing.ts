@@ -12,23 +12,23 @@ export interface SharedText {
 
 /** The system's share sheet. Cancelling it resolves. */
 export interface Share {
-  shareText(content: SharedText): Promise<void>;
+  shareText: (content: SharedText) => Promise<void>;
   /** `name` is a name of `Files`; the receiver sees its last segment. */
-  shareFile(name: string, mimeType: string): Promise<void>;
+  shareFile: (name: string, mimeType: string) => Promise<void>;
 }
 
 export interface FileViewer {
   /** False on Android, where a PDF needs `open` because `WebView` cannot render it. */
-  readonly canWebViewRenderPdf: boolean;
+  canWebViewRenderPdf: boolean;
   /** Hands a file of `Files`, such as a PDF or an .ics, to the system. */
-  open(name: string, mimeType: string): Promise<OpenResult>;
+  open: (name: string, mimeType: string) => Promise<OpenResult>;
 }
 
 export interface Links {
   /** Hands a `tel:`, `mailto:`, `http:` or `https:` URL to the system. */
-  open(url: string): Promise<OpenResult>;
+  open: (url: string) => Promise<OpenResult>;
   /** The deep link that launched the app. */
-  getInitialUrl(): Promise<string | null>;
+  getInitialUrl: () => Promise<string | null>;
   /** Deep links that arrive while the app runs. */
-  subscribe(listener: (url: string) => void): Unsubscribe;
+  subscribe: (listener: (url: string) => void) => Unsubscribe;
 }
