@@ -7,7 +7,8 @@ info:
     and the server validates every request against it, so each limit stands here only.
 
     A request is checked for its token (401), then for the operation's `x-role` (403), then for its
-    content (422). A maintainer has every right of an editor. String lengths count Unicode code
+    content (422). A maintainer has every right of an editor. An operation marked
+    `x-denies-blocked` answers a blocked user with 403. String lengths count Unicode code
     points. Resident-facing text follows `Accept-Language`. JSON reads carry an `ETag` and answer
     304 to a matching `If-None-Match`.
 
@@ -214,6 +215,7 @@ paths:
       description: >-
         See MediaLimits. An upload that is not attached within a day is removed. Files are served at the returned URLs, under /media/, with byte ranges.
       security: [{ bearerAuth: [] }]
+      x-denies-blocked: true
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
@@ -454,6 +456,7 @@ paths:
       tags: [board]
       summary: Create a post
       security: [{ bearerAuth: [] }]
+      x-denies-blocked: true
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
@@ -488,6 +491,7 @@ paths:
       tags: [board]
       summary: Edit the text of an own post within 24 hours
       security: [{ bearerAuth: [] }]
+      x-denies-blocked: true
       parameters:
         - $ref: '#/components/parameters/Id'
       requestBody:
@@ -549,6 +553,7 @@ paths:
       description: >-
         A user's second flag on a post changes nothing, so a retry is safe.
       security: [{ bearerAuth: [] }]
+      x-denies-blocked: true
       parameters:
         - $ref: '#/components/parameters/Id'
       requestBody:
