@@ -51,3 +51,30 @@ body {
 .simulated-phone body > [style*='safe-area-inset'] {
   padding: 47px 0 34px !important;
 }
+
+/* The status bar's clock and the home indicator. Blending keeps them visible on any screen. */
+.simulated-phone body::before,
+.simulated-phone body::after {
+  position: fixed;
+  z-index: 100000;
+  mix-blend-mode: difference;
+  pointer-events: none;
+}
+
+.simulated-phone body::before {
+  content: '9:41';
+  top: 16px;
+  left: 36px;
+  color: white;
+  font: 15px PlusJakartaSans-Bold;
+}
+
+.simulated-phone body::after {
+  content: '';
+  bottom: 8px;
+  left: calc(50% - 67px);
+  width: 134px;
+  height: 5px;
+  border-radius: 3px;
+  background: white;
+}
