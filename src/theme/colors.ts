@@ -64,7 +64,7 @@ export const darkColors: Colors = {
   inverseSurface: '#F1F5F9',
   onInverseSurface: '#0F172A',
   backdrop: 'rgba(0, 0, 0, 0.65)',
-  bannerSky: '#101A36',
+  bannerSky: '#111A38',
 };
 
 export const lightTones: Record<ToneName, Tone> = {

@@ -5,6 +5,7 @@ export const common: typeof english = {
   cancel: 'Abbrechen',
   close: 'Schließen',
   delete: 'Löschen',
+  dismiss: 'Ausblenden',
   done: 'Fertig',
   edit: 'Bearbeiten',
   save: 'Speichern',

@@ -3,6 +3,7 @@ export const common = {
   cancel: 'Cancel',
   close: 'Close',
   delete: 'Delete',
+  dismiss: 'Dismiss',
   done: 'Done',
   edit: 'Edit',
   save: 'Save',

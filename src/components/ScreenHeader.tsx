@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles, sizes, spacing, useTheme } from '../theme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export interface ScreenHeaderProps {
+  title: string;
+  /** `close` is for a task that the resident leaves, such as a form. */
+  leading?: 'back' | 'close';
+  /** Replaces the default, which returns to the previous screen. */
+  onBack?: () => void;
+  /** `IconButton`s or a `TextButton`. */
+  actions?: ReactNode;
+}
+
+export function ScreenHeader({
+  title,
+  leading = 'back',
+  onBack,
+  actions,
+}: ScreenHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { isLargeText } = useTheme();
+  const styles = useStyles();
+
+  return (
+    <View style={[styles.header, { paddingTop: insets.top + spacing.xs }]}>
+      <View style={styles.side}>
+        <IconButton
+          icon={leading === 'back' ? 'arrow-left' : 'close'}
+          label={t(`common.${leading}`)}
+          onPress={onBack ?? (() => navigation.goBack())}
+        />
+      </View>
+      <Text role="heading" variant="heading" align="center" numberOfLines={2} style={styles.title}>
+        {title}
+      </Text>
+      {(actions || !isLargeText) && <View style={[styles.side, styles.actions]}>{actions}</View>}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, isLargeText, typography }) => ({
+  header: {
+    flexDirection: 'row',
+    flexWrap: isLargeText ? 'wrap' : 'nowrap',
+    alignItems: 'center',
+    padding: spacing.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  side: { flexGrow: isLargeText ? 0 : 1, minWidth: sizes.touchTarget, flexDirection: 'row' },
+  // A header that never scrolls away must leave the content most of the screen.
+  title: {
+    maxWidth: isLargeText ? '82%' : undefined,
+    fontSize: Math.min(typography.heading.fontSize, 22),
+    lineHeight: Math.min(typography.heading.lineHeight, 28),
+  },
+  actions: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingRight: spacing.sm,
+  },
+}));
