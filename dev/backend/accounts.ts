@@ -1,12 +1,7 @@
 import axios, { isAxiosError } from 'axios';
 
-import {
-  requestCode,
-  updateMe,
-  verifyCode,
-  type Role,
-  type Session,
-} from '../../src/services/api/generated';
+import type { Role, Session } from '../../src/services/api/generated';
+import { requestCode, updateMe, verifyCode } from '../../src/services/api/generated/sdk.gen';
 import { createClient, type Client } from '../../src/services/api/generated/client';
 import type { Inbox } from './inbox';
 import { runServerCommand, type ServerEnvironment } from './server';
@@ -30,7 +25,7 @@ export interface Account extends Session {
 
 /** axios reports only the status; the request and the answer's body say what went wrong. */
 function describeFailure(error: Error): never {
-  if (isAxiosError(error) && error.response) {
+  if (isAxiosError<unknown>(error) && error.response) {
     const { config, status, data } = error.response;
     error.message = `${config.method} ${config.url} answered ${status}: ${JSON.stringify(data)}`;
   }

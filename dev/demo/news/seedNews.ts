@@ -1,10 +1,9 @@
+import type { AttachmentInput, NewsImageInput } from '../../../src/services/api/generated';
 import {
   createNews,
   uploadAttachment,
   uploadMedia,
-  type AttachmentInput,
-  type NewsImageInput,
-} from '../../../src/services/api/generated';
+} from '../../../src/services/api/generated/sdk.gen';
 import type { Client } from '../../../src/services/api/generated/client';
 import type { DemoContext } from '../DemoContext';
 import { pictureDescriptions, renderPicture, type PictureName } from '../pictures';

@@ -5,7 +5,7 @@ import {
   setPostVisibility,
   setReportStatus,
   uploadMedia,
-} from '../../../src/services/api/generated';
+} from '../../../src/services/api/generated/sdk.gen';
 import { backdatePost } from '../../backend/backdatePost';
 import { runSql } from '../../backend/postgres';
 import type { DemoContext } from '../DemoContext';
