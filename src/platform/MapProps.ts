@@ -29,10 +29,3 @@ export interface MapProps {
   /** Must give the map its size. */
   style?: StyleProp<ViewStyle>;
 }
-
-/** Web Mercator tile coordinates: the image is `assets/tiles/{z}/{x}/{y}.png`. */
-export interface TileCoordinates {
-  z: number;
-  x: number;
-  y: number;
-}
