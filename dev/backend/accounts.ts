@@ -1,8 +1,7 @@
 import axios, { isAxiosError } from 'axios';
 
-import type { Role, Session } from '../../src/services/api/generated';
-import { requestCode, updateMe, verifyCode } from '../../src/services/api/generated/sdk.gen';
-import { createClient, type Client } from '../../src/services/api/generated/client';
+import { BelfryApi, type Role, type Session } from '../../src/services/api/generated';
+import { createClient } from '../../src/services/api/generated/client';
 import type { Inbox } from './inbox';
 import { runServerCommand, type ServerEnvironment } from './server';
 
@@ -19,8 +18,8 @@ export interface Profile {
 }
 
 export interface Account extends Session {
-  /** The `client` option of any generated API function, which then acts as this account. */
-  client: Client;
+  /** Calls the server as this account. */
+  api: BelfryApi;
 }
 
 /** axios reports only the status; the request and the answer's body say what went wrong. */
@@ -32,24 +31,23 @@ function describeFailure(error: Error): never {
   throw error;
 }
 
-export function createApiClient({ environment }: Backend, accessToken?: string): Client {
+export function createApi({ environment }: Backend, accessToken?: string): BelfryApi {
   const instance = axios.create({ proxy: false });
   instance.interceptors.response.use(undefined, describeFailure);
-  return createClient({
+  const client = createClient({
     axios: instance,
     baseURL: `http://${environment.LISTEN_ADDRESS}`,
     auth: accessToken,
     throwOnError: true,
   });
+  return new BelfryApi({ client });
 }
 
 /** Opens a new session for `email` with a mailed code, as the app does. */
 export async function createSession(backend: Backend, email: string): Promise<Session> {
-  const client = createApiClient(backend);
-  const code = await backend.inbox.receiveCode(email, () =>
-    requestCode({ client, body: { email } }),
-  );
-  return (await verifyCode({ client, body: { email, code } })).data;
+  const api = createApi(backend);
+  const code = await backend.inbox.receiveCode(email, () => api.requestCode({ body: { email } }));
+  return (await api.verifyCode({ body: { email, code } })).data;
 }
 
 /** Signs in, creating the account if needed, and completes its profile so that it may post. */
@@ -61,7 +59,7 @@ export async function createAccount(
   if (session.user.role !== role) {
     await runServerCommand(backend.environment, ['grant-role', email, role]);
   }
-  const client = createApiClient(backend, session.accessToken);
-  const { data: user } = await updateMe({ client, body: { displayName, acceptsRules: true } });
-  return { ...session, user, client };
+  const api = createApi(backend, session.accessToken);
+  const { data: user } = await api.updateMe({ body: { displayName, acceptsRules: true } });
+  return { ...session, user, api };
 }

@@ -25,9 +25,9 @@ export interface ServerProcess {
 const binaryPath = join(localDirectory, 'bin', 'belfry');
 const sharedSettings = parseEnv(readFileSync(join(projectDirectory, 'dev/server.env'), 'utf8'));
 
-function getProcessOptions(environment: ServerEnvironment): {
+function getProcessOptions(environment: NodeJS.ProcessEnv): {
   cwd: string;
-  env: ServerEnvironment;
+  env: NodeJS.ProcessEnv;
 } {
   return { cwd: projectDirectory, env: { ...sharedSettings, ...environment } };
 }
@@ -40,7 +40,7 @@ export async function buildServer(): Promise<void> {
 
 /** Runs a command of the server binary, such as `migrate`, to its end. */
 export async function runServerCommand(
-  environment: ServerEnvironment,
+  environment: Pick<ServerEnvironment, 'DATABASE_URL'>,
   commandArguments: string[],
 ): Promise<void> {
   await execa(binaryPath, commandArguments, getProcessOptions(environment));

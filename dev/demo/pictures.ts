@@ -22,8 +22,9 @@ export const pictureDescriptions = {
 
 export type PictureName = keyof typeof pictureDescriptions;
 
-export async function renderPicture(name: PictureName): Promise<File> {
+export async function renderPicture(name: PictureName, width = 1200): Promise<File> {
   const jpeg = await sharp(join(__dirname, 'illustrations', `${name}.svg`))
+    .resize(width)
     .jpeg({ quality: 90 })
     .toBuffer();
   return new File([new Uint8Array(jpeg)], `${name}.jpg`, { type: 'image/jpeg' });

@@ -1,11 +1,3 @@
-import {
-  addHeart,
-  createPost,
-  flagPost,
-  setPostVisibility,
-  setReportStatus,
-  uploadMedia,
-} from '../../../src/services/api/generated/sdk.gen';
 import { backdatePost } from '../../backend/backdatePost';
 import { runSql } from '../../backend/postgres';
 import type { DemoContext } from '../DemoContext';
@@ -19,11 +11,10 @@ import { neighbourPosts } from './neighbourPosts';
 
 async function publishPost(context: DemoContext, post: DemoPost): Promise<string> {
   const { category, text, location, picture, videoSeconds } = post;
-  const { client } = context.accounts[post.author];
+  const { api } = context.accounts[post.author];
   const file = await (videoSeconds ? renderVideo(picture, videoSeconds) : renderPicture(picture));
-  const { data: media } = await uploadMedia({ client, body: { file } });
-  const { data: created } = await createPost({
-    client,
+  const { data: media } = await api.uploadMedia({ body: { file } });
+  const { data: created } = await api.createPost({
     body: { category, text, location, mediaId: media.id },
   });
   await backdatePost(context.databaseUrl, created.id, post.createdAt);
@@ -33,12 +24,12 @@ async function publishPost(context: DemoContext, post: DemoPost): Promise<string
 /** The test logins come first among the accounts, so they have hearted only the top posts. */
 async function addHearts({ accounts }: DemoContext, id: string, post: DemoPost): Promise<void> {
   const supporters = Object.values(accounts).reverse().slice(0, post.heartCount);
-  await Promise.all(supporters.map(({ client }) => addHeart({ client, path: { id } })));
+  await Promise.all(supporters.map(({ api }) => api.addHeart({ path: { id } })));
 }
 
 async function changeStatuses(context: DemoContext, id: string, post: DemoPost): Promise<void> {
   for (const { at, ...body } of post.statusChanges ?? []) {
-    await setReportStatus({ client: context.accounts.editor.client, path: { id }, body });
+    await context.accounts.editor.api.setReportStatus({ path: { id }, body });
     await runSql(
       context.databaseUrl,
       `UPDATE report_updates SET created_at = $2
@@ -50,11 +41,10 @@ async function changeStatuses(context: DemoContext, id: string, post: DemoPost):
 
 async function moderatePost({ accounts }: DemoContext, id: string, post: DemoPost): Promise<void> {
   for (const { by, ...body } of post.flags ?? []) {
-    await flagPost({ client: accounts[by].client, path: { id }, body });
+    await accounts[by].api.flagPost({ path: { id }, body });
   }
   if (post.hidingReason) {
-    await setPostVisibility({
-      client: accounts.editor.client,
+    await accounts.editor.api.setPostVisibility({
       path: { id },
       body: { visibility: 'hidden', reason: post.hidingReason },
     });
