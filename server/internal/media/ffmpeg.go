@@ -6,6 +6,7 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
+	"math"
 	"os/exec"
 	"slices"
 	"strconv"
@@ -30,6 +31,10 @@ type videoInfo struct {
 	seconds    float64
 	pixelCount int
 	isHDR      bool
+}
+
+func (v videoInfo) getRoundedSeconds() int {
+	return int(math.Round(v.seconds))
 }
 
 // buildFilter returns the filter chain that yields upright, 8-bit, standard-range frames.
@@ -85,7 +90,7 @@ func extractFirstFrame(ctx context.Context, path string, info videoInfo) ([]byte
 
 func encodeH264(ctx context.Context, inputPath, outputPath string, info videoInfo) error {
 	arguments := slices.Concat(streamArguments, []string{
-		"-t", strconv.Itoa(maxVideoSeconds + 1), "-vf", info.buildFilter(), "-fpsmax", "30",
+		"-t", strconv.Itoa(limits.VideoSeconds + 1), "-vf", info.buildFilter(), "-fpsmax", "30",
 		"-c:v", "libx264", "-preset", "veryfast", "-crf", "25", "-maxrate", "2500k", "-bufsize", "5000k",
 		"-c:a", "aac", "-ac", "2", "-b:a", "96k",
 		"-threads", "2", "-movflags", "+faststart", "-f", "mp4", "-y", outputPath,

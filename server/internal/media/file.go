@@ -54,7 +54,9 @@ type File struct {
 	DurationSec int
 	// SizeBytes is the size of the upload, which for a document is also the size of the download.
 	SizeBytes int64
-	CreatedAt time.Time
+	// IdempotencyKey is set once the upload is complete, so a retry can overtake a stalled attempt.
+	IdempotencyKey *string
+	CreatedAt      time.Time
 }
 
 // TableName implements GORM's schema.Tabler.

@@ -33,12 +33,12 @@ var formatsByMIMEType = map[string]format{
 }
 
 var sizeLimits = map[Type]struct {
-	maxBytes int64
+	maxBytes int
 	err      error
 }{
-	TypeImage:    {maxImageBytes, ErrImageTooLarge},
-	TypeVideo:    {maxVideoBytes, ErrVideoTooLarge},
-	TypeDocument: {maxDocumentBytes, ErrDocumentTooLarge},
+	TypeImage:    {limits.ImageBytes, ErrImageTooLarge},
+	TypeVideo:    {limits.VideoBytes, ErrVideoTooLarge},
+	TypeDocument: {limits.AttachmentBytes, ErrDocumentTooLarge},
 }
 
 // detectFormat identifies an upload by its first bytes, and refuses any but acceptedTypes.

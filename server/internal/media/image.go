@@ -13,7 +13,6 @@ import (
 )
 
 const (
-	maxImageEdge = 2048
 	imageQuality = 82
 	// minImageWeight lets at most three small images be converted at once.
 	minImageWeight = maxPixelCount / 3
@@ -40,7 +39,7 @@ func (s *Service) convertImage(ctx context.Context, dir directory, file *File) e
 	if err != nil {
 		return ErrImageUnreadable.WithCause(err)
 	}
-	picture := flattenOntoWhite(imaging.Fit(original, maxImageEdge, maxImageEdge, imaging.CatmullRom))
+	picture := flattenOntoWhite(imaging.Fit(original, limits.ImageEdgePixels, limits.ImageEdgePixels, imaging.CatmullRom))
 	file.Width, file.Height = picture.Bounds().Dx(), picture.Bounds().Dy()
 	file.Status = StatusReady
 

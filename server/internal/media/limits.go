@@ -1,15 +1,12 @@
 package media
 
-const (
-	megabyte  = 1 << 20
-	megapixel = 1_000_000
+import "belfry/server/internal/api"
 
-	maxImageBytes    = 10 * megabyte
-	maxDocumentBytes = 20 * megabyte
-	maxVideoBytes    = 100 * megabyte
-	maxPixelCount    = 60 * megapixel
-	maxVideoSeconds  = 60
+const (
+	megabyte      = 1 << 20
+	megapixel     = 1_000_000
+	maxPixelCount = 60 * megapixel
 )
 
-// MaxUploadBytes is the size of the largest upload of any type.
-const MaxUploadBytes = maxVideoBytes
+// limits come from the contract, where the app reads them too.
+var limits = api.GetMediaLimits()

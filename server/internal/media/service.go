@@ -5,11 +5,12 @@ import (
 	"fmt"
 	"os"
 	"path/filepath"
-	"time"
 
 	"github.com/google/uuid"
 	"golang.org/x/sync/semaphore"
 	"gorm.io/gorm"
+
+	"belfry/server/internal/clock"
 )
 
 const maxParallelVideoCount = 2
@@ -27,20 +28,19 @@ type Settings struct {
 // Service stores and serves uploads.
 type Service struct {
 	db       *gorm.DB
-	now      func() time.Time
+	now      clock.Clock
 	settings Settings
 	// requestTranscode asks a worker to call TranscodeDue soon.
 	requestTranscode func()
 	onTranscoded     func(ctx context.Context, mediaID uuid.UUID) error
 
 	// pixelBudget bounds memory use: a decoded image takes up to 8 bytes for each pixel.
-	pixelBudget   *semaphore.Weighted
-	videoSlots    *semaphore.Weighted
-	transcodeSlot *semaphore.Weighted
+	pixelBudget *semaphore.Weighted
+	videoSlots  *semaphore.Weighted
 }
 
 // NewService creates settings.Directory if it is missing.
-func NewService(db *gorm.DB, now func() time.Time, settings Settings, requestTranscode func()) (*Service, error) {
+func NewService(db *gorm.DB, now clock.Clock, settings Settings, requestTranscode func()) (*Service, error) {
 	// ffmpeg would read a relative path such as "media:1/source" as a protocol.
 	absoluteDirectory, err := filepath.Abs(settings.Directory)
 	if err != nil {
@@ -58,7 +58,6 @@ func NewService(db *gorm.DB, now func() time.Time, settings Settings, requestTra
 		onTranscoded:     func(context.Context, uuid.UUID) error { return nil },
 		pixelBudget:      semaphore.NewWeighted(maxPixelCount),
 		videoSlots:       semaphore.NewWeighted(maxParallelVideoCount),
-		transcodeSlot:    semaphore.NewWeighted(1),
 	}, nil
 }
 

@@ -30,13 +30,8 @@ func (transcode) TableName() string {
 	return "media_transcodes"
 }
 
-// TranscodeDue converts waiting videos to H.264, one at a time on each instance. It returns at
-// once if this instance is already doing so.
+// TranscodeDue converts waiting videos to H.264, one after another.
 func (s *Service) TranscodeDue(ctx context.Context) error {
-	if !s.transcodeSlot.TryAcquire(1) {
-		return nil
-	}
-	defer s.transcodeSlot.Release(1)
 	for {
 		err := s.transcodeNext(ctx)
 		if errors.Is(err, gorm.ErrRecordNotFound) {

@@ -7,29 +7,38 @@ import (
 	"fmt"
 	"io"
 	"io/fs"
-	"log/slog"
 	"os"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 )
 
-// Upload streams content to disk and converts it. The type is detected from the bytes and must be
-// one of acceptedTypes. A refused or failed upload leaves neither a row nor a file.
-func (s *Service) Upload(ctx context.Context, uploaderID uuid.UUID, content io.Reader, acceptedTypes ...Type) (File, error) {
-	buffered := bufio.NewReaderSize(content, sniffLength)
-	head, err := buffered.Peek(sniffLength)
+// UploadRequest is one file that a user sends.
+type UploadRequest struct {
+	UploaderID uuid.UUID
+	// IdempotencyKey is optional. Sending the same file with the same key returns the first result.
+	IdempotencyKey *string
+	// AcceptedTypes is compared with the type that is detected from Content.
+	AcceptedTypes []Type
+	Content       io.Reader
+}
+
+// Upload streams a file to disk and converts it. A refused or failed upload leaves neither a row
+// nor a file.
+func (s *Service) Upload(ctx context.Context, request UploadRequest) (File, error) {
+	content := bufio.NewReaderSize(request.Content, sniffLength)
+	head, err := content.Peek(sniffLength)
 	if err != nil && !errors.Is(err, io.EOF) {
 		return File{}, ErrUploadIncomplete.WithCause(err)
 	}
-	detected, err := detectFormat(head, acceptedTypes)
+	detected, err := detectFormat(head, request.AcceptedTypes)
 	if err != nil {
 		return File{}, err
 	}
 
 	file := File{
 		ID:         uuid.New(),
-		UploaderID: &uploaderID,
+		UploaderID: &request.UploaderID,
 		Type:       detected.mediaType,
 		Access:     AccessUnattached,
 		Status:     statusUploading,
@@ -38,14 +47,9 @@ func (s *Service) Upload(ctx context.Context, uploaderID uuid.UUID, content io.R
 	if err := s.db.WithContext(ctx).Create(&file).Error; err != nil {
 		return File{}, fmt.Errorf("insert media: %w", err)
 	}
-	if err := s.store(ctx, &file, detected, buffered); err != nil {
-		if err := s.remove(s.db.WithContext(context.WithoutCancel(ctx)), file.ID); err != nil {
-			slog.ErrorContext(ctx, "remove failed upload", "mediaId", file.ID, "error", err)
-		}
-		if isDiskFull(err) {
-			return File{}, ErrStorageFull.WithCause(err)
-		}
-		return File{}, err
+	file.IdempotencyKey = request.IdempotencyKey
+	if err := s.store(ctx, &file, detected, content); err != nil {
+		return s.discard(ctx, file, err)
 	}
 	if file.Status == StatusProcessing {
 		s.requestTranscode()
@@ -68,25 +72,43 @@ func (s *Service) store(ctx context.Context, file *File, detected format, conten
 		return err
 	}
 	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		err := tx.Model(file).Select("status", "width", "height", "duration_sec", "size_bytes").Updates(file).Error
-		if err != nil || file.Status != StatusProcessing {
+		if err := tx.Save(file).Error; err != nil || file.Status != StatusProcessing {
 			return err
 		}
 		return tx.Create(&transcode{MediaID: file.ID, DueAt: s.now()}).Error
 	})
 }
 
+// discard removes an upload that could not be stored because of cause. If it repeated an earlier
+// upload, that one is returned.
+func (s *Service) discard(ctx context.Context, file File, cause error) (File, error) {
+	if err := s.remove(s.db.WithContext(context.WithoutCancel(ctx)), file.ID); err != nil {
+		return File{}, errors.Join(err, cause)
+	}
+	switch {
+	case errors.Is(cause, gorm.ErrDuplicatedKey):
+		var first File
+		err := s.db.WithContext(ctx).Take(&first, "uploader_id = ? AND idempotency_key = ? AND size_bytes = ?",
+			file.UploaderID, file.IdempotencyKey, file.SizeBytes).Error
+		return first, err
+	case isDiskFull(cause):
+		return File{}, ErrStorageFull.WithCause(cause)
+	default:
+		return File{}, cause
+	}
+}
+
 // receive stops reading at the first byte past the size limit of the file's type.
 func receive(dir directory, content io.Reader, file *File) error {
 	limit := sizeLimits[file.Type]
-	byteCount, err := writeFile(dir.getPath(variantUpload), io.LimitReader(content, limit.maxBytes+1))
+	byteCount, err := writeFile(dir.getPath(variantUpload), io.LimitReader(content, int64(limit.maxBytes)+1))
 	var diskError *fs.PathError
 	switch {
 	case errors.As(err, &diskError):
 		return err
 	case err != nil:
 		return ErrUploadIncomplete.WithCause(err)
-	case byteCount > limit.maxBytes:
+	case byteCount > int64(limit.maxBytes):
 		return limit.err
 	}
 	file.SizeBytes = byteCount

@@ -6,7 +6,6 @@ import (
 	"errors"
 	"fmt"
 	"image/png"
-	"math"
 	"os"
 )
 
@@ -24,7 +23,7 @@ func (s *Service) prepareVideo(ctx context.Context, dir directory, muxer string,
 	if errors.Is(err, errRejectedByFFmpeg) {
 		return ErrVideoUnreadable.WithCause(err)
 	}
-	file.DurationSec = max(1, int(math.Round(info.seconds)))
+	file.DurationSec = max(1, info.getRoundedSeconds())
 	file.Status = StatusProcessing
 	return err
 }
@@ -43,7 +42,7 @@ func stripVideo(ctx context.Context, dir directory, muxer string) (videoInfo, er
 	case err != nil:
 		return videoInfo{}, err
 	// A camera that is set to stop at 60 s records a few frames more.
-	case math.Round(info.seconds) > maxVideoSeconds:
+	case info.getRoundedSeconds() > limits.VideoSeconds:
 		return videoInfo{}, ErrVideoTooLong
 	case info.pixelCount > maxPixelCount:
 		return videoInfo{}, ErrTooManyPixels
