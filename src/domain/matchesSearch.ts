@@ -1,0 +1,9 @@
+import { normalizeText } from '../utils/normalizeText';
+
+/** Whether `text` contains every word of `search`, ignoring case and accents. */
+export function matchesSearch(text: string, search: string): boolean {
+  const normalizedText = normalizeText(text);
+  return normalizeText(search)
+    .split(/\s+/)
+    .every(word => normalizedText.includes(word));
+}

@@ -1,0 +1,7 @@
+import type { status as english } from '../en/status';
+
+export const status: typeof english = {
+  unavailable: 'Gerade keine Verbindung. Bitte versuchen Sie es gleich noch einmal.',
+  storageFailed: 'Belfry konnte auf diesem Handy nicht speichern. Bitte geben Sie Speicher frei.',
+  loadMoreFailed: 'Weiteres konnte nicht geladen werden.',
+};

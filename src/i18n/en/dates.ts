@@ -1,0 +1,26 @@
+export const dates = {
+  today: 'Today',
+  yesterday: 'Yesterday',
+  tomorrow: 'Tomorrow',
+  justNow: 'Just now',
+  minutesAgo: '{{count}} min ago',
+  hoursAgo: '{{count}} h ago',
+  daysAgo_one: '{{count}} day ago',
+  daysAgo_other: '{{count}} days ago',
+  dayAndTime: '{{day}}, {{time}}',
+  todayAt: 'today at {{time}}',
+  yesterdayAt: 'yesterday at {{time}}',
+  onDayAt: 'on {{day}} at {{time}}',
+  /** date-fns patterns. */
+  patterns: {
+    day: 'EEE d MMM',
+    dayWithYear: 'd MMM yyyy',
+    longDate: 'd MMMM yyyy',
+    dayAndMonth: 'd MMMM',
+    weekdayAndDate: 'EEEE d MMMM',
+    weekday: 'EEEE',
+    shortWeekday: 'EEE',
+    shortMonth: 'MMM',
+    monthAndYear: 'MMMM yyyy',
+  },
+};

@@ -1,0 +1,3 @@
+export { common } from './common';
+export { dates } from './dates';
+export { status } from './status';

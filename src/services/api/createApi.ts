@@ -1,0 +1,107 @@
+import axios, { AxiosError, type AxiosAdapter, type AxiosInstance } from 'axios';
+import axiosRetry from 'axios-retry';
+import { v4 as createUuid } from 'uuid';
+
+import { MAX_RETRY_COUNT, REQUEST_TIMEOUT_MS } from '../../config/network';
+import { toApiError } from './ApiError';
+import { BelfryApi } from './generated';
+import { createClient } from './generated/client';
+
+export interface ApiDependencies {
+  apiUrl: string;
+  retryDelayMs: number;
+  /** Replaces axios's XMLHttpRequest transport. */
+  httpAdapter?: AxiosAdapter;
+  getLanguage: () => string;
+  getAccessToken: () => string | undefined;
+  /** Called on a 401. Resolves to the token to repeat the request with, or undefined if signed out. */
+  renewAccessToken: () => Promise<string | undefined>;
+  setServerReachable: (isReachable: boolean) => void;
+}
+
+const GATEWAY_STATUSES = [502, 503, 504];
+
+export function createApi(dependencies: ApiDependencies): BelfryApi {
+  const http = axios.create({ timeout: REQUEST_TIMEOUT_MS });
+  if (dependencies.httpAdapter) {
+    http.defaults.adapter = dependencies.httpAdapter;
+  }
+
+  // Response interceptors run in this order, so each attempt is reported before it is retried.
+  addHeaders(http, dependencies);
+  rejectHtmlResponses(http);
+  reportReachability(http, dependencies);
+  renewTokenOnUnauthorized(http, dependencies);
+  retryTransientFailures(http, dependencies);
+
+  const client = createClient({
+    axios: http,
+    baseURL: dependencies.apiUrl,
+    auth: dependencies.getAccessToken,
+    throwOnError: true,
+  });
+  return new BelfryApi({ client });
+}
+
+function addHeaders(http: AxiosInstance, { getLanguage }: ApiDependencies): void {
+  http.interceptors.request.use(config => {
+    config.headers.set('Accept-Language', getLanguage());
+    if (config.method !== 'get' && !config.headers.has('Idempotency-Key')) {
+      // A retry reuses `config`, and with it this key.
+      config.headers.set('Idempotency-Key', createUuid());
+    }
+    return config;
+  });
+}
+
+/** A captive portal answers every request with its own page and status 200. */
+function rejectHtmlResponses(http: AxiosInstance): void {
+  http.interceptors.response.use(response => {
+    if (String(response.headers['content-type']).startsWith('text/html')) {
+      throw new AxiosError('The response is HTML', AxiosError.ERR_BAD_RESPONSE, response.config);
+    }
+    return response;
+  });
+}
+
+function reportReachability(http: AxiosInstance, { setServerReachable }: ApiDependencies): void {
+  http.interceptors.response.use(
+    response => {
+      setServerReachable(true);
+      return response;
+    },
+    (error: AxiosError) => {
+      const isFailedRead = error.config?.method === 'get' && (error.response?.status ?? 0) >= 500;
+      if (isFailedRead || toApiError(error).kind === 'unavailable') {
+        setServerReachable(false);
+      }
+      throw error;
+    },
+  );
+}
+
+function renewTokenOnUnauthorized(http: AxiosInstance, dependencies: ApiDependencies): void {
+  const RENEWED = 'hasRenewedToken';
+
+  http.interceptors.response.use(undefined, async (error: AxiosError) => {
+    const { config, response } = error;
+    if (response?.status !== 401 || !config?.headers.has('Authorization') || RENEWED in config) {
+      throw error;
+    }
+    const accessToken = await dependencies.renewAccessToken();
+    // Without a token, a public read still succeeds and any other request answers 401.
+    config.headers.setAuthorization(accessToken ? `Bearer ${accessToken}` : false, true);
+    return http.request(Object.assign(config, { [RENEWED]: true }));
+  });
+}
+
+function retryTransientFailures(http: AxiosInstance, { retryDelayMs }: ApiDependencies): void {
+  axiosRetry(http, {
+    retries: MAX_RETRY_COUNT,
+    shouldResetTimeout: true,
+    retryDelay: retryCount => retryCount * retryDelayMs,
+    retryCondition: error =>
+      toApiError(error).kind === 'unavailable' ||
+      GATEWAY_STATUSES.includes(error.response?.status ?? 0),
+  });
+}

@@ -1,0 +1,95 @@
+import axios, { AxiosError, type AxiosAdapter, type AxiosProgressEvent } from 'axios';
+
+import { REQUEST_TIMEOUT_MS } from '../../config/network';
+import type { Files } from '../../platform/Files';
+import type { BelfryApi, FileUpload } from './generated';
+
+interface UploadOptions {
+  /** A name of `Files`. */
+  fileName: string;
+  mimeType: string;
+  /** `fraction` runs from 0 to 1, and starts again on a retry. */
+  onProgress?: (fraction: number) => void;
+  signal?: AbortSignal;
+}
+
+/** Options to spread into a multipart call such as `api.uploadMedia`. */
+interface UploadRequest {
+  body: FileUpload;
+  bodySerializer: (body: unknown) => FormData;
+  adapter: AxiosAdapter;
+  onUploadProgress: (event: AxiosProgressEvent) => void;
+  signal?: AbortSignal;
+}
+
+export interface Uploads {
+  prepareRequest: (options: UploadOptions) => Promise<UploadRequest>;
+}
+
+interface UploadsDependencies {
+  api: BelfryApi;
+  files: Files;
+  httpAdapter?: AxiosAdapter;
+}
+
+export function createUploads({ api, files, httpAdapter }: UploadsDependencies): Uploads {
+  return {
+    async prepareRequest({ fileName, mimeType, onProgress, signal }) {
+      // Renews an expired token first, so that the file is not transferred only to get a 401.
+      await api.getMe({ signal });
+      const file = await files.getUploadPart(fileName, mimeType);
+      return {
+        body: { file: file as unknown as FileUpload['file'] },
+        bodySerializer: serializeParts,
+        adapter: withStallTimeout(httpAdapter ?? axios.getAdapter('xhr')),
+        onUploadProgress: event => onProgress?.(event.progress ?? 0),
+        signal,
+      };
+    },
+  };
+}
+
+/** The generated serializer would JSON-encode React Native's `{uri, name, type}` file value. */
+function serializeParts(body: unknown): FormData {
+  const { file, options } = body as FileUpload & { options?: object };
+  const formData = new FormData();
+  if (options) {
+    formData.append('options', JSON.stringify(options));
+  }
+  formData.append('file', file);
+  return formData;
+}
+
+/** Fails an attempt after `REQUEST_TIMEOUT_MS` without progress, however long it takes in total. */
+function withStallTimeout(send: AxiosAdapter): AxiosAdapter {
+  return async config => {
+    const controller = new AbortController();
+    const abort = (): void => controller.abort();
+    let timer = setTimeout(abort, REQUEST_TIMEOUT_MS);
+    config.signal?.addEventListener?.('abort', abort);
+
+    try {
+      const response = await send({
+        ...config,
+        timeout: 0,
+        signal: controller.signal,
+        onUploadProgress(event) {
+          clearTimeout(timer);
+          timer = setTimeout(abort, REQUEST_TIMEOUT_MS);
+          config.onUploadProgress?.(event);
+        },
+      });
+      return response;
+    } catch (error) {
+      // A retry must start from `config`: the copy above holds this attempt's signal.
+      const { message, code, response } = error as AxiosError;
+      const hasStalled = controller.signal.aborted && !config.signal?.aborted;
+      throw hasStalled
+        ? new AxiosError('The upload stalled', AxiosError.ETIMEDOUT, config)
+        : new AxiosError(message, code, config, undefined, response);
+    } finally {
+      clearTimeout(timer);
+      config.signal?.removeEventListener?.('abort', abort);
+    }
+  };
+}

@@ -1,0 +1,84 @@
+import { hasStatus, toApiError } from '../services/api/ApiError';
+import type { SignOutRequest, User, UserUpdate } from '../services/api/generated';
+import type { Core } from './createCore';
+
+/** The calls that change the session. Unless noted, each rejects with the API's error. */
+export interface Account {
+  requestCode: (email: string) => Promise<void>;
+  verifyCode: (email: string, code: string) => Promise<User>;
+  updateUser: (update: UserUpdate) => Promise<void>;
+  /** Signs out on this phone even if the server cannot be told. */
+  signOut: (request?: SignOutRequest) => Promise<void>;
+  deleteAccount: () => Promise<void>;
+  /**
+   * Concurrent callers share one refresh. Resolves to undefined once the server has refused the
+   * refresh token; any other failure rejects and keeps the session.
+   */
+  renewAccessToken: () => Promise<string | undefined>;
+}
+
+export function createAccount({
+  api,
+  lifecycle,
+  session,
+}: Pick<Core, 'api' | 'lifecycle' | 'session'>): Account {
+  const { setSession, setUser, endSession } = session.getState();
+  let renewal: Promise<string | undefined> | undefined;
+
+  async function refreshSession(): Promise<string | undefined> {
+    const { refreshToken } = session.getState();
+    if (!refreshToken) {
+      return undefined;
+    }
+    const isSameSession = (): boolean => session.getState().refreshToken === refreshToken;
+    try {
+      const { data } = await api.refreshSession({ body: { refreshToken } });
+      if (!isSameSession()) {
+        return undefined;
+      }
+      await setSession(data);
+      return data.accessToken;
+    } catch (error) {
+      if (!hasStatus(toApiError(error), 401)) {
+        throw error;
+      }
+      if (isSameSession()) {
+        await endSession();
+      }
+      return undefined;
+    }
+  }
+
+  // The role and the blocked flag change on the server.
+  lifecycle.sync.subscribe(async () => {
+    if (session.getState().user) {
+      await setUser((await api.getMe()).data);
+    }
+  });
+
+  return {
+    async requestCode(email) {
+      await api.requestCode({ body: { email } });
+    },
+    async verifyCode(email, code) {
+      const { data } = await api.verifyCode({ body: { email, code } });
+      await setSession(data);
+      return data.user;
+    },
+    async updateUser(update) {
+      await setUser((await api.updateMe({ body: update })).data);
+    },
+    async signOut(request = {}) {
+      await Promise.allSettled([api.signOut({ body: request, 'axios-retry': { retries: 0 } })]);
+      await endSession();
+    },
+    async deleteAccount() {
+      await api.deleteMe();
+      await endSession();
+    },
+    renewAccessToken() {
+      renewal ??= refreshSession().finally(() => (renewal = undefined));
+      return renewal;
+    },
+  };
+}

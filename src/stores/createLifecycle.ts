@@ -1,0 +1,22 @@
+import { createEmitter, type Emitter } from '../utils/createEmitter';
+
+/** The moments at which features do their work. Each feature subscribes when it is created. */
+export interface Lifecycle {
+  /** Once, before the first screen: read persisted state. Listeners must not use the network. */
+  restore: Emitter;
+  /** After launch, on each return to the foreground, and when the connection is back. */
+  sync: Emitter;
+  /** In a background run of the system, which lasts at most 30 seconds. */
+  backgroundSync: Emitter;
+  /** After a sign-out, an expired session or a deleted account: clear all that is private. */
+  signOut: Emitter;
+}
+
+export function createLifecycle(): Lifecycle {
+  return {
+    restore: createEmitter(),
+    sync: createEmitter(),
+    backgroundSync: createEmitter(),
+    signOut: createEmitter(),
+  };
+}
