@@ -76,6 +76,7 @@ export function createCore(adapters: PlatformAdapters, options: CoreOptions): Co
     ...tokens,
     retryDelayMs,
     getLanguage,
+    getUserId: () => session.getState().user?.id,
     setServerReachable: isServerReachable => connectivity.setState({ isServerReachable }),
   });
   const account: Account = createAccount({ api, lifecycle, session });

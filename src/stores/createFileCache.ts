@@ -78,7 +78,10 @@ export function createFileCache({
       let failureCount = 0;
       for (const file of retainedFiles) {
         const name = getName(file.url);
-        if (usedBytes + (get().sizesByName[name] ?? file.sizeBytes ?? ESTIMATED_SIZE_BYTES) > maxBytes) {
+        if (
+          usedBytes + (get().sizesByName[name] ?? file.sizeBytes ?? ESTIMATED_SIZE_BYTES) >
+          maxBytes
+        ) {
           await removeFile(name);
         } else if (file.shouldDownload && failureCount < MAX_CONSECUTIVE_FAILURES) {
           // A failed download is attempted again by the next sync.
@@ -96,7 +99,9 @@ export function createFileCache({
       findName: url => (getName(url) in get().sizesByName ? getName(url) : undefined),
       async restore() {
         const storedFiles = await files.list(directory);
-        set({ sizesByName: Object.fromEntries(storedFiles.map(file => [file.name, file.sizeBytes])) });
+        set({
+          sizesByName: Object.fromEntries(storedFiles.map(file => [file.name, file.sizeBytes])),
+        });
       },
       fetchFile,
       sync: createSerialTask(sync),

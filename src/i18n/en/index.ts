@@ -1,3 +1,4 @@
 export { common } from './common';
 export { dates } from './dates';
+export { map } from './map';
 export { status } from './status';

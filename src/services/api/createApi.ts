@@ -7,12 +7,20 @@ import { toApiError } from './ApiError';
 import { BelfryApi } from './generated';
 import { createClient } from './generated/client';
 
-export interface ApiDependencies {
+declare module 'axios' {
+  interface AxiosRequestConfig {
+    senderId?: string;
+    hasRenewedToken?: boolean;
+  }
+}
+
+interface ApiDependencies {
   apiUrl: string;
   retryDelayMs: number;
   /** Replaces axios's XMLHttpRequest transport. */
   httpAdapter?: AxiosAdapter;
   getLanguage: () => string;
+  getUserId: () => string | undefined;
   getAccessToken: () => string | undefined;
   /** Called on a 401. Resolves to the token to repeat the request with, or undefined if signed out. */
   renewAccessToken: () => Promise<string | undefined>;
@@ -81,17 +89,24 @@ function reportReachability(http: AxiosInstance, { setServerReachable }: ApiDepe
 }
 
 function renewTokenOnUnauthorized(http: AxiosInstance, dependencies: ApiDependencies): void {
-  const RENEWED = 'hasRenewedToken';
+  const { getUserId, renewAccessToken } = dependencies;
+
+  http.interceptors.request.use(config => {
+    config.senderId ??= getUserId();
+    return config;
+  });
 
   http.interceptors.response.use(undefined, async (error: AxiosError) => {
     const { config, response } = error;
-    if (response?.status !== 401 || !config?.headers.has('Authorization') || RENEWED in config) {
+    const isRenewable = config?.headers.has('Authorization') && !config.hasRenewedToken;
+    // A request is never repeated under an account other than the one that sent it.
+    if (response?.status !== 401 || !config || !isRenewable || config.senderId !== getUserId()) {
       throw error;
     }
-    const accessToken = await dependencies.renewAccessToken();
+    const accessToken = await renewAccessToken();
     // Without a token, a public read still succeeds and any other request answers 401.
     config.headers.setAuthorization(accessToken ? `Bearer ${accessToken}` : false, true);
-    return http.request(Object.assign(config, { [RENEWED]: true }));
+    return http.request({ ...config, hasRenewedToken: true });
   });
 }
 

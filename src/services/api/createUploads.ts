@@ -69,7 +69,7 @@ function withStallTimeout(send: AxiosAdapter): AxiosAdapter {
     config.signal?.addEventListener?.('abort', abort);
 
     try {
-      const response = await send({
+      return await send({
         ...config,
         timeout: 0,
         signal: controller.signal,
@@ -79,14 +79,11 @@ function withStallTimeout(send: AxiosAdapter): AxiosAdapter {
           config.onUploadProgress?.(event);
         },
       });
-      return response;
     } catch (error) {
       // A retry must start from `config`: the copy above holds this attempt's signal.
+      // axios itself turns the error into a cancellation if the caller's signal has aborted.
       const { message, code, response } = error as AxiosError;
-      const hasStalled = controller.signal.aborted && !config.signal?.aborted;
-      throw hasStalled
-        ? new AxiosError('The upload stalled', AxiosError.ETIMEDOUT, config)
-        : new AxiosError(message, code, config, undefined, response);
+      throw new AxiosError(message, code, config, undefined, response);
     } finally {
       clearTimeout(timer);
       config.signal?.removeEventListener?.('abort', abort);

@@ -1,0 +1,6 @@
+/** A promise that the test resolves, to hold a response back. */
+export function createDeferred<Value = unknown>() {
+  let resolve!: (value: Value) => void;
+  const promise = new Promise<Value>(resolvePromise => (resolve = resolvePromise));
+  return { promise, resolve };
+}
