@@ -3,7 +3,9 @@ import type { Core } from './createCore';
 import { startSyncing } from './startSyncing';
 
 export interface Runtime {
-  /** Resolves once the persisted state is restored, without waiting for the network. */
+  /** Reads the persisted state on the first call. Every call resolves once it is restored. */
+  restoreOnce: () => Promise<void>;
+  /** Restores, then starts syncing. Resolves without waiting for the network. */
   start: () => Promise<void>;
   stop: () => void;
   /** The work of one background run. It needs no earlier `start`. */
@@ -35,6 +37,7 @@ export function createRuntime(core: Core): Runtime {
   }
 
   return {
+    restoreOnce,
     stop,
     async start() {
       await restoreOnce();

@@ -1,4 +1,4 @@
-import { WebSocket as WebSocketTransport } from 'socket.io-client';
+import { WebSocket as WebSocketTransport } from 'engine.io-client';
 
 import type { RealtimeEvent, RealtimePayload } from '../../src/services/realtime/createRealtime';
 
