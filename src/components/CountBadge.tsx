@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createStyles, radii } from '../theme';
@@ -6,11 +7,15 @@ import { Text } from './Text';
 
 const MAX_COUNT = 99;
 
-/** A count on the top right corner of its parent, whose label must state it too. */
-export function CountBadge({ count }: { count: number }): ReactElement {
+/** A count of unseen items on the top right corner of its parent. Zero shows nothing. */
+export function CountBadge({ count }: { count: number }): ReactElement | null {
+  const { t } = useTranslation();
   const styles = useStyles();
+  if (count === 0) {
+    return null;
+  }
   return (
-    <View aria-hidden style={styles.badge}>
+    <View role="img" aria-label={t('common.newCount', { count })} style={styles.badge}>
       <Text variant="captionBold" color="onDanger" style={styles.count}>
         {count > MAX_COUNT ? `${MAX_COUNT}+` : count}
       </Text>

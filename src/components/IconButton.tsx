@@ -70,7 +70,7 @@ export function IconButton({
           {label}
         </Text>
       )}
-      {count > 0 && <CountBadge count={count} />}
+      <CountBadge count={count} />
     </Touchable>
   );
 }

@@ -10,6 +10,8 @@ import { Text } from './Text';
 
 export interface ScreenHeaderProps {
   title: string;
+  /** One line that is cut at its start, so the end of a host name stays visible. */
+  subtitle?: string;
   /** `close` is for a task that the resident leaves, such as a form. */
   leading?: 'back' | 'close';
   /** Replaces the default, which returns to the previous screen. */
@@ -20,6 +22,7 @@ export interface ScreenHeaderProps {
 
 export function ScreenHeader({
   title,
+  subtitle,
   leading = 'back',
   onBack,
   actions,
@@ -39,9 +42,30 @@ export function ScreenHeader({
           onPress={onBack ?? (() => navigation.goBack())}
         />
       </View>
-      <Text role="heading" variant="heading" align="center" numberOfLines={2} style={styles.title}>
-        {title}
-      </Text>
+      <View style={styles.texts}>
+        {' '}
+        <Text
+          role="heading"
+          variant="heading"
+          align="center"
+          numberOfLines={2}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text
+            variant="caption"
+            color="textMuted"
+            align="center"
+            numberOfLines={1}
+            ellipsizeMode="head"
+            style={styles.subtitle}
+          >
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
       {(actions || !isLargeText) && <View style={[styles.side, styles.actions]}>{actions}</View>}
     </View>
   );
@@ -58,11 +82,15 @@ const useStyles = createStyles(({ colors, isLargeText, typography }) => ({
     backgroundColor: colors.surface,
   },
   side: { flexGrow: isLargeText ? 0 : 1, minWidth: sizes.touchTarget, flexDirection: 'row' },
+  texts: { flexShrink: 1, maxWidth: isLargeText ? '82%' : undefined },
   // A header that never scrolls away must leave the content most of the screen.
   title: {
-    maxWidth: isLargeText ? '82%' : undefined,
     fontSize: Math.min(typography.heading.fontSize, 22),
     lineHeight: Math.min(typography.heading.lineHeight, 28),
+  },
+  subtitle: {
+    fontSize: Math.min(typography.caption.fontSize, 17),
+    lineHeight: Math.min(typography.caption.lineHeight, 22),
   },
   actions: {
     flexGrow: 1,

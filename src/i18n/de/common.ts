@@ -14,6 +14,7 @@ export const common: typeof english = {
   loading: 'Wird geladen',
   clearSearch: 'Suche leeren',
   labelWithCount: '{{label}}, {{count}} neu',
+  newCount: '{{count}} neu',
   labelWithNew: '{{label}}, neu',
   offline: 'Offline',
   errorState: {
@@ -56,6 +57,7 @@ export const common: typeof english = {
     profile: 'Profil',
   },
   browser: {
+    title: 'Website',
     openExternally: 'Im Browser öffnen',
     previousPage: 'Vorherige Seite',
     errorTitle: 'Die Seite wurde nicht geladen',

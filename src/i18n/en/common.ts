@@ -12,6 +12,7 @@ export const common = {
   loading: 'Loading',
   clearSearch: 'Clear search',
   labelWithCount: '{{label}}, {{count}} new',
+  newCount: '{{count}} new',
   labelWithNew: '{{label}}, new',
   offline: 'Offline',
   errorState: {
@@ -53,6 +54,7 @@ export const common = {
     profile: 'Profile',
   },
   browser: {
+    title: 'Website',
     openExternally: 'Open in your browser',
     previousPage: 'Previous page',
     errorTitle: 'This page did not load',

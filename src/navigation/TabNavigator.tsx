@@ -1,0 +1,26 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { TabBar } from './TabBar';
+import { tabOrder } from './tabs';
+import type { TabParamList } from './types';
+import { useFeatures } from './useFeatures';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator(): ReactElement {
+  const tabs = useFeatures()
+    .flatMap(feature => feature.tab ?? [])
+    .sort((a, b) => tabOrder.indexOf(a.name) - tabOrder.indexOf(b.name));
+
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={props => <TabBar tabs={tabs} {...props} />}
+    >
+      {tabs.map(({ name, component }) => (
+        <Tab.Screen key={name} name={name} component={component} />
+      ))}
+    </Tab.Navigator>
+  );
+}
