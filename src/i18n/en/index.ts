@@ -1,3 +1,4 @@
+export { auth } from './auth';
 export { common } from './common';
 export { dates } from './dates';
 export { map } from './map';

@@ -1,4 +1,5 @@
 import type { FeatureRoutes } from '../types';
+import { authRoutes } from './auth';
 import { browserRoutes } from './browser';
 
-export const features: FeatureRoutes[] = [browserRoutes];
+export const features: FeatureRoutes[] = [authRoutes, browserRoutes];

@@ -1,0 +1,35 @@
+export const auth = {
+  title: 'Sign in',
+  email: {
+    heading: 'Join in',
+    message:
+      'Sign in to post and to give hearts. We e-mail you a code, so there is no password to remember.',
+    label: 'E-mail address',
+    placeholder: 'name@example.org',
+    hint: 'New here? This also creates your account. Your address is never shown on the board.',
+    submit: 'Send me a code',
+    privacy: 'How we use your data',
+  },
+  code: {
+    heading: 'Check your e-mail',
+    message: 'We sent a 6-digit code to <email/>. It works for 10 minutes.',
+    label: '6-digit code',
+    incomplete: 'Enter all 6 digits from the e-mail.',
+    submit: 'Sign in',
+    resendIn: 'Send a new code in {{time}}',
+    resend: 'Send a new code',
+    resent: 'A new code is on its way. Please look in your spam folder too.',
+    changeAddress: 'Use another address',
+  },
+  profile: {
+    heading: 'What should we call you?',
+    message: 'Your neighbours see this name beside your posts.',
+    label: 'Display name',
+    placeholder: 'Anna K.',
+    hint: 'You can change it later in your profile.',
+    readRules: 'Read the board rules',
+    acceptRules: 'I accept the board rules',
+    rulesRequired: 'Please accept the board rules to continue.',
+    submit: 'Continue',
+  },
+};
