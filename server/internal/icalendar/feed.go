@@ -17,7 +17,8 @@ type FeedEvent struct {
 	URL         string
 	ModifiedAt  time.Time
 	Start       time.Time
-	// End is exclusive. An all-day event uses the calendar days of Start and End in their own zones.
+	// End is exclusive, and zero if unknown. An all-day event uses the calendar days of Start and
+	// End in their own zones.
 	End      time.Time
 	IsAllDay bool
 }
@@ -56,7 +57,9 @@ func addEvent(calendar *ics.Calendar, feedEvent FeedEvent) *ics.VEvent {
 		component.SetAllDayEndAt(feedEvent.End)
 	} else {
 		component.SetStartAt(feedEvent.Start)
-		component.SetEndAt(feedEvent.End)
+		if feedEvent.End.After(feedEvent.Start) {
+			component.SetEndAt(feedEvent.End)
+		}
 	}
 	setText(component, ics.ComponentPropertySummary, feedEvent.Summary)
 	setText(component, ics.ComponentPropertyDescription, feedEvent.Description)

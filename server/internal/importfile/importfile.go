@@ -14,11 +14,10 @@ import (
 )
 
 const (
-	maxMegabytes = 5
-	// MaxBytes limits the size of a file.
-	MaxBytes = maxMegabytes << 20
 	// MaxItems limits the rows of a spreadsheet and the occurrences of a calendar.
 	MaxItems = 10_000
+	// InsertBatchSize keeps an INSERT below PostgreSQL's limit of 65,535 parameters.
+	InsertBatchSize = 1000
 )
 
 // Encoding names the character encoding of a file that has no byte order mark. The zero value
@@ -30,8 +29,7 @@ const Windows1252 Encoding = "windows-1252"
 
 // Errors that apply to every file format.
 var (
-	ErrTooLarge = apperror.New(apperror.TooLarge, "import_too_large").
-			WithArguments(apperror.Arguments{"Limit": maxMegabytes})
+	ErrTooLarge        = apperror.New(apperror.TooLarge, "import_too_large")
 	ErrInvalidEncoding = apperror.New(apperror.Invalid, "invalid_encoding")
 	ErrNotText         = apperror.New(apperror.Invalid, "import_not_text")
 )

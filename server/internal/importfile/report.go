@@ -1,7 +1,5 @@
 package importfile
 
-import "belfry/server/internal/apperror"
-
 // Outcome says what an import does with one row.
 type Outcome string
 
@@ -21,11 +19,6 @@ type Row struct {
 	Outcome              Outcome
 	Notes                []string
 	OverwritesManualEdit bool
-}
-
-// Translator renders a message of package i18n.
-type Translator interface {
-	Translate(id string, arguments apperror.Arguments) string
 }
 
 // CountOutcomes returns the number of rows for each outcome.
