@@ -19,7 +19,7 @@ declare module '@react-navigation/core' {
 }
 
 /** The tabs, and every other screen in one stack above them. */
-export function RootNavigator(): ReactElement {
+export function RootNavigator({ onReady }: { onReady: () => void }): ReactElement {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const navigationRef = useNavigationContainerRef<RootParamList>();
@@ -30,6 +30,7 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer
       ref={navigationRef}
       theme={navigationTheme}
+      onReady={onReady}
       documentTitle={{ enabled: false }}
     >
       <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
