@@ -12,8 +12,8 @@ contact:
   name: Ammerbrook Town Hall
   address: 1 Market Square, 91000 Ammerbrook
   phone: +49 9999 1000
-  email: townhall@ammerbrook.example
-  website: https://www.ammerbrook.example
+  email: townhall@ammerbrook.example.org
+  website: https://www.ammerbrook.example.org
 
 # Plain text. A blank line ends a paragraph; "- " or "1. " starts a list item.
 legalPages:
@@ -50,11 +50,11 @@ legalPages:
       1 Market Square, 91000 Ammerbrook
   accessibility:
     en: |
-      If something in this app is hard to read or use, please tell us: townhall@ammerbrook.example
+      If something in this app is hard to read or use, please tell us: townhall@ammerbrook.example.org
     de: |
-      Wenn etwas in dieser App schwer zu lesen oder zu bedienen ist, schreiben Sie uns bitte: townhall@ammerbrook.example
+      Wenn etwas in dieser App schwer zu lesen oder zu bedienen ist, schreiben Sie uns bitte: townhall@ammerbrook.example.org
   account-deletion:
     en: |
-      In the app, open Profile and choose "Delete account". Without the app, write to townhall@ammerbrook.example from the address of your account.
+      In the app, open Profile and choose "Delete account". Without the app, write to townhall@ammerbrook.example.org from the address of your account.
     de: |
-      Öffnen Sie in der App das Profil und wählen Sie „Konto löschen“. Ohne die App schreiben Sie von der Adresse Ihres Kontos an townhall@ammerbrook.example.
+      Öffnen Sie in der App das Profil und wählen Sie „Konto löschen“. Ohne die App schreiben Sie von der Adresse Ihres Kontos an townhall@ammerbrook.example.org.

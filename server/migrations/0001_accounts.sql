@@ -74,6 +74,7 @@ CREATE TABLE audit_entries (
     subject         text NOT NULL,
     subject_user_id uuid REFERENCES users ON DELETE SET NULL,
     detail          text NOT NULL,
+    is_erased       boolean NOT NULL DEFAULT false,
     created_at      timestamptz NOT NULL
 );
 CREATE INDEX audit_entries_actor ON audit_entries (actor_id);

@@ -50,6 +50,8 @@ type LoggedEntry struct {
 	ID        int64
 	PublicID  uuid.UUID
 	ActorName *string
+	// IsErased is true once the account of SubjectUserID has been deleted.
+	IsErased  bool
 	CreatedAt time.Time
 }
 

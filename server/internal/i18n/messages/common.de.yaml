@@ -7,10 +7,10 @@ error.too_large: Das ist zu groß zum Senden.
 error.validation_failed: Bitte prüfen Sie Ihre Eingaben.
 error.rate_limited: Das waren zu viele Versuche in kurzer Zeit. Bitte versuchen Sie es später erneut.
 error.unavailable: Der Dienst ist gerade nicht erreichbar. Bitte versuchen Sie es gleich noch einmal.
+error.upload_interrupted: Das Hochladen wurde unterbrochen. Bitte versuchen Sie es noch einmal.
 
 field.required: Bitte füllen Sie dieses Feld aus.
 field.invalid: Dieser Wert ist ungültig.
-field.unknown: Dieses Feld wird nicht unterstützt.
 field.too_short: Bitte geben Sie mindestens {{.Limit}} Zeichen ein.
 field.too_long: Bitte geben Sie höchstens {{.Limit}} Zeichen ein.
 field.too_few: Bitte wählen Sie mindestens {{.Limit}} aus.

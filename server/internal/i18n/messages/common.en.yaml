@@ -7,10 +7,10 @@ error.too_large: This is too large to send.
 error.validation_failed: Please check what you entered.
 error.rate_limited: That was too many attempts in a short time. Please try again later.
 error.unavailable: The service is not available right now. Please try again in a moment.
+error.upload_interrupted: The upload was interrupted. Please try again.
 
 field.required: Please fill this in.
 field.invalid: This value is not valid.
-field.unknown: This field is not supported.
 field.too_short: Please enter at least {{.Limit}} characters.
 field.too_long: Please enter at most {{.Limit}} characters.
 field.too_few: Please choose at least {{.Limit}}.

@@ -1,0 +1,8 @@
+package app
+
+// wireFeatures builds the services in dependency order. Each step stores its services in
+// a.Handlers, where later steps find them, and registers its jobs.
+func (a *App) wireFeatures() error {
+	a.wireAccounts()
+	return nil
+}

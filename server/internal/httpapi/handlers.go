@@ -1,0 +1,34 @@
+// Package httpapi serves the contract in openapi.yaml, and mounts the routes outside it.
+package httpapi
+
+import (
+	"log/slog"
+
+	"belfry/server/internal/account"
+	"belfry/server/internal/api"
+	"belfry/server/internal/audit"
+	"belfry/server/internal/clock"
+	"belfry/server/internal/config"
+	"belfry/server/internal/i18n"
+	"belfry/server/internal/ratelimit"
+)
+
+// Handlers implements api.StrictServerInterface, with a file for each resource. A method runs only
+// after the request has passed the contract's checks of token, role and content. It returns an
+// apperror.Error to refuse the request.
+type Handlers struct {
+	api.StrictServerInterface
+
+	Config       config.Config
+	Municipality *config.Municipality
+	Catalog      *i18n.Catalog
+	Limiter      *ratelimit.Limiter
+	Logger       *slog.Logger
+	Now          clock.Clock
+
+	Sessions     *account.Sessions
+	SignIn       *account.SignIn
+	Users        *account.Users
+	PersonalData *account.PersonalData
+	AuditLog     *audit.Log
+}
