@@ -14,7 +14,7 @@ export interface Network {
 
 export interface AppState {
   isForeground: () => boolean;
-  /** `listener` is called on changes only. A system prompt does not end the foreground state. */
+  /** `listener` is called on changes only. On Android a system prompt is such a change. */
   subscribe: (listener: (isForeground: boolean) => void) => Unsubscribe;
 }
 

@@ -1,0 +1,2 @@
+export { AppleDatePicker as SystemDatePicker } from './AppleDatePicker';
+export { AppleMap as SystemMap } from './AppleMap';
