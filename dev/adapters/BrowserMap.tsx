@@ -1,8 +1,14 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
+import { TileMap } from '../../src/components/Map/TileMap';
+import type { TileCoordinates } from '../../src/domain/mercator';
 import type { MapProps } from '../../src/platform/MapProps';
 
-export function BrowserMap({ accessibilityLabel, style }: MapProps): ReactElement {
-  return <View role="img" aria-label={accessibilityLabel} style={style} />;
+/** Vite serves src/assets/tiles as its public directory. */
+function getTileUri({ z, x, y }: TileCoordinates): string {
+  return `/${z}/${x}/${y}.png`;
+}
+
+export function BrowserMap(props: MapProps): ReactElement {
+  return <TileMap {...props} getTileUri={getTileUri} />;
 }
