@@ -89,7 +89,13 @@ export default defineConfig(
     files: ['*.js'],
     languageOptions: {
       parserOptions: { ecmaFeatures: { jsx: true } },
-      globals: { __dirname: 'readonly', module: 'readonly', require: 'readonly' },
+      globals: {
+        __DEV__: 'readonly',
+        __dirname: 'readonly',
+        process: 'readonly',
+        module: 'readonly',
+        require: 'readonly',
+      },
     },
   },
   {
