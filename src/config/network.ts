@@ -8,3 +8,6 @@ export const RETRY_DELAY_MS = 500;
 
 /** How often the app checks whether an unreachable server answers again. */
 export const PROBE_INTERVAL_MS = 5_000;
+
+/** The pause in typing after which a search goes to the server. */
+export const SEARCH_DEBOUNCE_MS = 300;

@@ -1,12 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '../i18n/getErrorMessage';
-import { toApiError } from '../services/api/ApiError';
+import { hasStatus, toApiError } from '../services/api/ApiError';
 import { useContainer } from './useContainer';
 
 interface Action<Arguments extends unknown[]> {
-  /** Ignored while a run is in progress. A failure shows a toast. */
+  /** Ignored while a run is in progress. A failure shows a toast; an ended session opens sign-in. */
   run: (...args: Arguments) => void;
   isRunning: boolean;
 }
@@ -16,6 +17,7 @@ export function useAction<Arguments extends unknown[]>(
   perform: (...args: Arguments) => Promise<unknown>,
 ): Action<Arguments> {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { toasts } = useContainer();
   const [isRunning, setIsRunning] = useState(false);
   // A second tap can arrive before the state has rendered.
@@ -31,7 +33,9 @@ export function useAction<Arguments extends unknown[]>(
       await perform(...args);
     } catch (cause) {
       const error = toApiError(cause);
-      if (error.kind !== 'cancelled') {
+      if (hasStatus(error, 401)) {
+        navigation.navigate('SignIn');
+      } else if (error.kind !== 'cancelled') {
         toasts.getState().showError(getErrorMessage(t, error));
       }
     } finally {

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { BannerHeader } from '../../components/BannerHeader';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { SearchField } from '../../components/SearchField';
+import { useMunicipality } from '../../hooks/useMunicipality';
+import { zSearchText } from '../../services/api/generated/zod.gen';
+import { spacing } from '../../theme';
+import { NewsOfflineBanner } from './NewsOfflineBanner';
+import { VillageFilter } from './VillageFilter';
+
+interface NewsListHeaderProps {
+  searchText: string;
+  onSearchTextChange: (text: string) => void;
+  showsSearch: boolean;
+  showsOfflineBanner: boolean;
+}
+
+export function NewsListHeader({
+  searchText,
+  onSearchTextChange,
+  showsSearch,
+  showsOfflineBanner,
+}: NewsListHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const municipality = useMunicipality();
+  const isSearching = searchText.trim() !== '';
+
+  return (
+    <View>
+      <BannerHeader title={municipality?.name ?? t('news.title')} subtitle={t('news.subtitle')}>
+        {showsSearch && (
+          <SearchField
+            label={t('news.search')}
+            value={searchText}
+            onChangeText={onSearchTextChange}
+            maxLength={zSearchText.maxLength ?? undefined}
+          />
+        )}
+      </BannerHeader>
+      <View style={styles.notices}>
+        {/* Takes no space, so that `gap` separates each notice from the banner. */}
+        <View />
+        {showsOfflineBanner &&
+          (isSearching ? <OfflineBanner message={t('news.offlineSearch')} /> : <NewsOfflineBanner />)}
+        {!isSearching && <VillageFilter />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notices: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
+});
