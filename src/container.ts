@@ -1,12 +1,16 @@
 import type { PlatformAdapters } from './platform/PlatformAdapters';
 import { createCore, type Core, type CoreOptions } from './stores/createCore';
 import { createRuntime, type Runtime } from './stores/createRuntime';
+import { createNews, type News } from './stores/news/createNews';
 
 /** Every store and service of the app. Screens and background tasks share one container. */
-export interface Container extends Core, Runtime {}
+export interface Container extends Core, Runtime {
+  news: News;
+}
 
 export function createContainer(adapters: PlatformAdapters, options: CoreOptions): Container {
   const core = createCore(adapters, options);
+  const news = createNews(core);
 
-  return { ...core, ...createRuntime(core) };
+  return { ...core, ...createRuntime(core), news };
 }

@@ -2,7 +2,6 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { FileCache } from '../stores/createFileCache';
-import { useContainer } from './useContainer';
 import { useIsOnline } from './useIsOnline';
 
 /**
@@ -10,9 +9,7 @@ import { useIsOnline } from './useIsOnline';
  * network keeps that source while online, because changing it makes the picture flash.
  */
 export function useCachedUri(cache: FileCache, url: string): string {
-  const { files } = useContainer().adapters;
   const isOnline = useIsOnline();
   const wasStored = useMemo(() => cache.getState().findName(url) !== undefined, [cache, url]);
-  const name = useStore(cache, state => (wasStored || !isOnline ? state.findName(url) : undefined));
-  return name ? files.getUri(name) : url;
+  return useStore(cache, state => (wasStored || !isOnline ? state.resolveUri(url) : url));
 }

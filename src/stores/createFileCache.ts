@@ -21,6 +21,8 @@ export interface FileCacheState {
   sizesByName: Record<string, number>;
   /** The `Files` name of the stored copy of `url`, if there is one. */
   findName: (url: string) => string | undefined;
+  /** The URI of the stored copy of `url`, or else `url`. */
+  resolveUri: (url: string) => string;
   restore: () => Promise<void>;
   /** Downloads the file unless it is stored, and resolves to its `Files` name. */
   fetchFile: (file: RemoteFile) => Promise<string>;
@@ -97,6 +99,7 @@ export function createFileCache({
     return {
       sizesByName: {},
       findName: url => (getName(url) in get().sizesByName ? getName(url) : undefined),
+      resolveUri: url => (get().findName(url) ? files.getUri(getName(url)) : url),
       async restore() {
         const storedFiles = await files.list(directory);
         set({

@@ -26,7 +26,8 @@ export const news: typeof english = {
     details: 'PDF · {{size}}',
     storedDetails: 'PDF · {{size}} · offline verfügbar',
     downloading: 'Wird geladen …',
-    failed: 'Diese Datei ist noch nicht auf Ihrem Handy. Bitte versuchen Sie es mit Empfang erneut.',
+    failed:
+      'Diese Datei ist noch nicht auf Ihrem Handy. Bitte versuchen Sie es mit Empfang erneut.',
   },
   empty: {
     title: 'Noch keine Meldungen',
@@ -35,7 +36,8 @@ export const news: typeof english = {
   },
   noResults: {
     title: 'Nichts gefunden',
-    message: '„{{search}}“ kommt in keiner Meldung vor. Versuchen Sie ein kürzeres oder anderes Wort.',
+    message:
+      '„{{search}}“ kommt in keiner Meldung vor. Versuchen Sie ein kürzeres oder anderes Wort.',
     action: 'Alle Meldungen zeigen',
   },
   nothingSaved: {

@@ -21,7 +21,9 @@ export function EnlargeablePicture({
   ...frame
 }: EnlargeablePictureProps): ReactElement {
   const { t } = useTranslation();
-  const label = description ? t('news.enlargeDescribedPicture', { description }) : t('news.enlargePicture');
+  const label = description
+    ? t('news.enlargeDescribedPicture', { description })
+    : t('news.enlargePicture');
 
   return (
     <Touchable aria-label={label} onPress={onPress} style={style}>

@@ -16,7 +16,11 @@ export function FeedHeading(): ReactElement {
       title={t('news.latest')}
       style={styles.heading}
       trailing={
-        <TextButton icon="bookmark-outline" label={t('news.saved')} onPress={() => navigation.navigate('SavedNews')} />
+        <TextButton
+          icon="bookmark-outline"
+          label={t('news.saved')}
+          onPress={() => navigation.navigate('SavedNews')}
+        />
       }
     />
   );

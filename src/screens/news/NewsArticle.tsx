@@ -39,7 +39,11 @@ export function NewsArticle({ item, notice }: NewsArticleProps): ReactElement {
   return (
     <View>
       {leadImage && (
-        <EnlargeablePicture image={leadImage} aspectRatio={LEAD_PICTURE_RATIO} onPress={() => setGalleryIndex(0)} />
+        <EnlargeablePicture
+          image={leadImage}
+          aspectRatio={LEAD_PICTURE_RATIO}
+          onPress={() => setGalleryIndex(0)}
+        />
       )}
       <View style={[styles.body, leadImage && styles.overlapping]}>
         {notice}
@@ -59,7 +63,9 @@ export function NewsArticle({ item, notice }: NewsArticleProps): ReactElement {
         </Text>
         <LinkedText text={item.body} color="textSecondary" onOpenLink={openLink} />
 
-        {otherImages.length > 0 && <SectionTitle title={t('news.pictures')} style={styles.section} />}
+        {otherImages.length > 0 && (
+          <SectionTitle title={t('news.pictures')} style={styles.section} />
+        )}
         {otherImages.length > 0 && (
           <View style={styles.pictures}>
             {otherImages.map((image, index) => (
@@ -75,7 +81,9 @@ export function NewsArticle({ item, notice }: NewsArticleProps): ReactElement {
           </View>
         )}
 
-        {item.attachments.length > 0 && <SectionTitle title={t('news.attachments')} style={styles.section} />}
+        {item.attachments.length > 0 && (
+          <SectionTitle title={t('news.attachments')} style={styles.section} />
+        )}
         {item.attachments.length > 0 && (
           <ListGroup>
             {item.attachments.map(attachment => (
@@ -85,7 +93,11 @@ export function NewsArticle({ item, notice }: NewsArticleProps): ReactElement {
         )}
       </View>
       {galleryIndex !== undefined && (
-        <NewsGallery images={item.images} initialIndex={galleryIndex} onClose={() => setGalleryIndex(undefined)} />
+        <NewsGallery
+          images={item.images}
+          initialIndex={galleryIndex}
+          onClose={() => setGalleryIndex(undefined)}
+        />
       )}
     </View>
   );

@@ -33,7 +33,9 @@ export function NewsCard({
   return (
     <Card onPress={onPress} contentStyle={styles.content}>
       <View style={styles.texts}>
-        {isPinned && <Badge tone="accent" icon="pin" label={t('news.pinned')} style={styles.badge} />}
+        {isPinned && (
+          <Badge tone="accent" icon="pin" label={t('news.pinned')} style={styles.badge} />
+        )}
         <NewsByline item={item} />
         <Text variant="heading">{item.title}</Text>
         <Text variant="secondary" color="textSecondary" numberOfLines={isLargeText ? 3 : 2}>

@@ -28,7 +28,9 @@ export function NewsDetailScreen({ route }: ScreenProps<'NewsDetail'>): ReactEle
   const { t } = useTranslation();
   const { store } = useContainer().news;
   const item = useStore(store, state => state.items[id]);
-  const { data, error, reload } = useRemoteData(useCallback(() => store.getState().loadItem(id), [store, id]));
+  const { data, error, reload } = useRemoteData(
+    useCallback(() => store.getState().loadItem(id), [store, id]),
+  );
 
   function renderPlaceholder(): ReactElement {
     // A sync has removed the item since it was loaded, or a cut-off link holds a malformed id.
@@ -61,7 +63,9 @@ function LoadedArticle({ item }: { item: NewsItem }): ReactElement {
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const toolbarBottom = insets.top + TOOLBAR_HEIGHT;
-  const { isScrolled, scrollProps } = useIsScrolled(width / LEAD_PICTURE_RATIO - radii.sheet - toolbarBottom);
+  const { isScrolled, scrollProps } = useIsScrolled(
+    width / LEAD_PICTURE_RATIO - radii.sheet - toolbarBottom,
+  );
   const hasPicture = item.images.length > 0;
   const isOverPicture = hasPicture && !isScrolled;
 
@@ -70,7 +74,11 @@ function LoadedArticle({ item }: { item: NewsItem }): ReactElement {
   return (
     <>
       <NewsToolbar item={item} isOverPicture={isOverPicture} />
-      <ScreenContent isFlush contentContainerStyle={!hasPicture && { paddingTop: toolbarBottom }} {...scrollProps}>
+      <ScreenContent
+        isFlush
+        contentContainerStyle={!hasPicture && { paddingTop: toolbarBottom }}
+        {...scrollProps}
+      >
         <NewsArticle item={item} notice={!isOnline && <NewsOfflineBanner />} />
       </ScreenContent>
       {isOverPicture && isFocused && <StatusBar barStyle="light-content" />}

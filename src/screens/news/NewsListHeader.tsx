@@ -44,7 +44,11 @@ export function NewsListHeader({
         {/* Takes no space, so that `gap` separates each notice from the banner. */}
         <View />
         {showsOfflineBanner &&
-          (isSearching ? <OfflineBanner message={t('news.offlineSearch')} /> : <NewsOfflineBanner />)}
+          (isSearching ? (
+            <OfflineBanner message={t('news.offlineSearch')} />
+          ) : (
+            <NewsOfflineBanner />
+          ))}
         {!isSearching && <VillageFilter />}
       </View>
     </View>

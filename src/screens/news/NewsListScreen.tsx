@@ -35,7 +35,8 @@ export function NewsListScreen(): ReactElement {
   const results = useNewsSearch(search);
   const { items, list, refresh, loadMore } = search ? results : feed;
   const rows = useMemo(
-    () => (search ? items.map((item): Row => ({ type: 'regular', item })) : buildFeedRows(items, now)),
+    () =>
+      search ? items.map((item): Row => ({ type: 'regular', item })) : buildFeedRows(items, now),
     [search, items, now],
   );
 
@@ -103,5 +104,9 @@ function buildFeedRows(items: NewsItem[], now: Date): Row[] {
 }
 
 function renderRow({ item: row }: { item: Row }): ReactElement {
-  return row.type === 'heading' ? <FeedHeading /> : <NewsRow item={row.item} prominence={row.type} />;
+  return row.type === 'heading' ? (
+    <FeedHeading />
+  ) : (
+    <NewsRow item={row.item} prominence={row.type} />
+  );
 }

@@ -11,5 +11,7 @@ export function NewsOfflineBanner(): ReactElement {
   const { formatMoment } = useTime();
   const syncedAt = useStore(useContainer().news.store, state => state.syncedAt);
 
-  return <OfflineBanner message={syncedAt && t('news.offline', { moment: formatMoment(syncedAt) })} />;
+  return (
+    <OfflineBanner message={syncedAt && t('news.offline', { moment: formatMoment(syncedAt) })} />
+  );
 }

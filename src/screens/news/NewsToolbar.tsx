@@ -40,7 +40,13 @@ export function NewsToolbar({ item, isOverPicture }: NewsToolbarProps): ReactEle
   }
 
   return (
-    <View style={[styles.toolbar, !isOverPicture && styles.solid, { paddingTop: insets.top + spacing.sm }]}>
+    <View
+      style={[
+        styles.toolbar,
+        !isOverPicture && styles.solid,
+        { paddingTop: insets.top + spacing.sm },
+      ]}
+    >
       <IconButton
         icon="arrow-left"
         label={t('common.back')}
@@ -55,7 +61,12 @@ export function NewsToolbar({ item, isOverPicture }: NewsToolbarProps): ReactEle
         variant={variant}
         onPress={toggleSaved}
       />
-      <IconButton icon="share-variant-outline" label={t('common.share')} variant={variant} onPress={shareItem} />
+      <IconButton
+        icon="share-variant-outline"
+        label={t('common.share')}
+        variant={variant}
+        onPress={shareItem}
+      />
     </View>
   );
 }

@@ -26,7 +26,10 @@ export function useNewsFeed(): NewsList {
   const { now } = useTime();
   const villageId = useStore(settings, state => state.villageId);
   const showsAllVillages = useStore(news.store, state => state.showsAllVillages);
-  const query = useMemo(() => getFeedQuery(villageId, showsAllVillages), [villageId, showsAllVillages]);
+  const query = useMemo(
+    () => getFeedQuery(villageId, showsAllVillages),
+    [villageId, showsAllVillages],
+  );
   const list = useStore(news.store, state => state.getList(query));
   const itemsById = useStore(news.store, state => state.items);
   const offlineIds = useStore(news.store, state => state.offlineIds);
@@ -39,7 +42,10 @@ export function useNewsFeed(): NewsList {
 
   const items = useMemo(() => {
     const knownItems = pickItems(itemsById, [...list.ids, ...offlineIds]);
-    return sortNews(knownItems.filter(item => matchesVillage(item, query.villageId, now)), now);
+    return sortNews(
+      knownItems.filter(item => matchesVillage(item, query.villageId, now)),
+      now,
+    );
   }, [itemsById, list.ids, offlineIds, query, now]);
 
   return {

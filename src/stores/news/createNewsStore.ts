@@ -28,9 +28,10 @@ const persistedSchema = z.object({
   syncedAt: z.string().optional(),
 });
 
-export interface NewsState extends Collection<NewsItem, NewsQuery>, z.infer<typeof persistedSchema> {
+export interface NewsState
+  extends Collection<NewsItem, NewsQuery>, z.infer<typeof persistedSchema> {
   /** Fetches one item, and forgets it if the server no longer has it. */
-  loadItem: (id: string) => Promise<void>;
+  loadItem: (id: string) => Promise<NewsItem>;
   markRead: (id: string) => void;
 }
 
@@ -54,7 +55,9 @@ export function createNewsStore({ api, clock, lifecycle, persistence }: Core): N
 
     async loadItem(id) {
       try {
-        get().putItems([(await api.getNews({ path: { id } })).data]);
+        const { data } = await api.getNews({ path: { id } });
+        get().putItems([data]);
+        return data;
       } catch (error) {
         if (hasStatus(toApiError(error), 404)) {
           get().removeItems([id]);
