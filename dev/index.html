@@ -10,6 +10,7 @@
   </head>
   <body>
     <div id="root"></div>
+    <div id="splash"><img src="./preview/icon.svg" alt="" /></div>
     <script type="module" src="./main.tsx"></script>
   </body>
 </html>

@@ -1,10 +1,10 @@
 import { once } from 'node:events';
 import { join } from 'node:path';
-import { execa } from 'execa';
 
 import { startInbox } from './backend/inbox';
-import { localDirectory, projectDirectory } from './backend/paths';
-import { loopbackHost } from './backend/ports';
+import { localDirectory } from './backend/paths';
+import { isListening, loopbackHost } from './backend/ports';
+import { startService, type Service } from './backend/processes';
 import { buildServer, runServerCommand, startServer } from './backend/server';
 import { seedDemo } from './demo/seedDemo';
 import { markSeedComplete, prepareDatabase } from './runner/developmentDatabase';
@@ -14,29 +14,34 @@ import { printAddresses } from './runner/printAddresses';
 import { loadSettings } from './runner/settings';
 import { SetupError } from './runner/SetupError';
 
-const serverLogPath = join(localDirectory, 'server.log');
-
-async function runMetro(port: number): Promise<never> {
-  const { all } = await execa(
-    'react-native',
-    ['start', '--no-interactive', '--host', loopbackHost, '--port', String(port)],
-    { cwd: projectDirectory, preferLocal: true, all: true, reject: false },
-  );
-  throw new SetupError(`Metro has stopped:\n${all}`);
+function startMetro(port: number): Promise<Service> {
+  return startService({
+    command: [
+      'react-native',
+      'start',
+      '--no-interactive',
+      '--host',
+      loopbackHost,
+      '--port',
+      `${port}`,
+    ],
+    logPath: join(localDirectory, 'metro.log'),
+    isReady: () => isListening(port),
+  });
 }
 
-/** Starts all services, and rejects when one of them fails. */
-async function runServices(): Promise<void> {
+/** Starts all services, and rejects when one of them ends. */
+async function runServices(): Promise<never> {
   const settings = loadSettings();
   const { environment } = settings;
   await checkPrerequisites(settings);
 
   console.log('Building the server…');
   await buildServer();
-  const needsSeed = await prepareDatabase(environment, settings.shouldReset);
-  await runServerCommand(environment, ['migrate']);
+  const needsSeed = await prepareDatabase(environment, settings);
+  await runServerCommand(environment.DATABASE_URL, ['migrate']);
   const inbox = await startInbox(settings.inboxPort);
-  const server = await startServer(environment, serverLogPath);
+  const services = [await startServer(environment, join(localDirectory, 'server.log'))];
 
   if (needsSeed) {
     console.log('Seeding the demo…');
@@ -46,19 +51,20 @@ async function runServices(): Promise<void> {
   }
 
   await startPreviewServer(settings.previewPort, environment.PUBLIC_URL, inbox);
-  printAddresses(settings, serverLogPath);
-  await Promise.race([
-    server.exited,
-    ...(settings.metroPort ? [runMetro(settings.metroPort)] : []),
-  ]);
-  throw new SetupError(`The server has stopped; see ${serverLogPath}.`);
+  if (settings.metroPort) {
+    services.push(await startMetro(settings.metroPort));
+  }
+  printAddresses(settings);
+
+  const logTail = await Promise.race(services.map(service => service.exited));
+  throw new SetupError(`A service has stopped. Its log ends with:\n${logTail}`);
 }
 
-// execa terminates its child processes when this process exits.
+// The services end with this process.
 Promise.race([runServices(), once(process, 'SIGINT'), once(process, 'SIGTERM')]).then(
   () => process.exit(0),
-  (error: unknown) => {
-    console.error(error instanceof SetupError ? error.message : error);
+  (error: Error) => {
+    console.error(error instanceof SetupError ? error.message : error.stack);
     process.exit(1);
   },
 );

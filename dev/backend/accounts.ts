@@ -57,7 +57,7 @@ export async function createAccount(
 ): Promise<Account> {
   const session = await createSession(backend, email);
   if (session.user.role !== role) {
-    await runServerCommand(backend.environment, ['grant-role', email, role]);
+    await runServerCommand(backend.environment.DATABASE_URL, ['grant-role', email, role]);
   }
   const api = createApi(backend, session.accessToken);
   const { data: user } = await api.updateMe({ body: { displayName, acceptsRules: true } });

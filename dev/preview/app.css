@@ -78,3 +78,15 @@ body {
   border-radius: 3px;
   background: white;
 }
+
+#splash {
+  position: fixed;
+  inset: 0;
+  display: grid;
+  place-items: center;
+  background: #ffb800;
+
+  img {
+    width: 160px;
+  }
+}

@@ -11,7 +11,7 @@ import {
 import type { ServerEnvironment } from '../backend/server';
 import { SetupError } from './SetupError';
 
-type DatabaseLocation = Pick<ServerEnvironment, 'DATABASE_URL' | 'MEDIA_DIRECTORY'>;
+export type DatabaseLocation = Pick<ServerEnvironment, 'DATABASE_URL' | 'MEDIA_DIRECTORY'>;
 
 /**
  * The table `demo_seed` marks a database as the demo's, and gets its row when the seed is
@@ -43,7 +43,7 @@ async function getDatabaseState({
 /** Makes sure that the database exists, and returns whether it is now empty and needs the seed. */
 export async function prepareDatabase(
   location: DatabaseLocation,
-  shouldReset: boolean,
+  { shouldReset }: { shouldReset: boolean },
 ): Promise<boolean> {
   const { DATABASE_URL, MEDIA_DIRECTORY } = location;
   const state = await getDatabaseState(location);

@@ -1,15 +1,15 @@
-import { execa } from 'execa';
-
 import { isListening } from '../backend/ports';
 import { listDatabaseNames } from '../backend/postgres';
+import { runProgram } from '../backend/processes';
 import type { Settings } from './settings';
 import { SetupError } from './SetupError';
 
 const defaultRedisPort = 6379;
 
 async function checkProgram(name: string, program: string, versionArgument: string): Promise<void> {
-  const { failed } = await execa(program, [versionArgument], { reject: false });
-  if (failed) {
+  try {
+    await runProgram([program, versionArgument]);
+  } catch {
     throw new SetupError(`${name} is missing: install it so that \`${program}\` is on your PATH.`);
   }
 }

@@ -1,6 +1,3 @@
-import { relative } from 'node:path';
-
-import { projectDirectory } from '../backend/paths';
 import { loopbackHost } from '../backend/ports';
 import { testLogins } from '../demo/people';
 import { inboxPath } from '../preview/inboxPath';
@@ -10,15 +7,15 @@ function formatRow(label: string, value: string): string {
   return `  ${label.padEnd(12)}${value}`;
 }
 
-export function printAddresses(settings: Settings, serverLogPath: string): void {
+export function printAddresses(settings: Settings): void {
   const previewUrl = `http://${loopbackHost}:${settings.previewPort}`;
   const lines = [
     '\nBelfry is running. Ctrl-C stops it.\n',
     formatRow('App', previewUrl),
     formatRow('Server', settings.environment.PUBLIC_URL),
-    formatRow('Server log', relative(projectDirectory, serverLogPath)),
     formatRow('Inbox', previewUrl + inboxPath),
     formatRow('Metro', settings.metroPort ? `http://${loopbackHost}:${settings.metroPort}` : 'off'),
+    formatRow('Logs', '.local/'),
     '\nTest logins; their sign-in codes appear beside the app:\n',
     ...Object.values(testLogins).map(({ role, email }) => formatRow(role, email)),
     '',

@@ -1,0 +1,44 @@
+import { defineConfig } from 'playwright/test';
+
+import { findChromium } from './e2e/support/findChromium';
+import type { SceneOptions } from './e2e/support/scene';
+import { getScreenshotVariant } from './e2e/support/screenshotVariant';
+
+const variant = getScreenshotVariant();
+
+export default defineConfig<SceneOptions>({
+  testDir: 'e2e',
+  globalSetup: './e2e/support/globalSetup.ts',
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 60_000,
+  expect: { timeout: 10_000 },
+  reporter: 'list',
+  use: {
+    viewport: { width: 390, height: 844 },
+    isMobile: true,
+    hasTouch: true,
+    locale: 'en-GB',
+    timezoneId: 'Europe/Berlin',
+    reducedMotion: 'reduce',
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium() },
+  },
+  projects: [
+    { name: 'e2e', testMatch: '**/*.spec.ts' },
+    { name: 'accessibility', testMatch: 'scenes/*.ts', use: { sceneAction: 'audit' } },
+    {
+      name: 'screenshots',
+      testMatch: 'scenes/*.ts',
+      use: {
+        sceneAction: 'capture',
+        deviceScaleFactor: 2,
+        viewport: variant.viewport,
+        locale: variant.locale,
+        textScale: variant.textScale,
+      },
+    },
+  ],
+});
