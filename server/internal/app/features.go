@@ -4,5 +4,7 @@ package app
 // a.Handlers, where later steps find them, and registers its jobs.
 func (a *App) wireFeatures() error {
 	a.wireAccounts()
+	a.wireRealtime()
+	a.wirePush()
 	return nil
 }

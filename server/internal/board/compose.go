@@ -22,17 +22,16 @@ type Location struct {
 	Longitude float64
 }
 
-// Draft is a post to be created. IdempotencyKey may be empty.
+// Draft is a post to be created.
 type Draft struct {
-	Category       Category
-	Text           string
-	MediaID        uuid.UUID
-	Location       *Location
-	IdempotencyKey string
+	Category Category
+	Text     string
+	MediaID  uuid.UUID
+	Location *Location
 }
 
 // CreatePost publishes a post. A repeated call with the same key returns the first call's post.
-func (s *Service) CreatePost(ctx context.Context, author account.User, draft Draft) (Post, error) {
+func (s *Service) CreatePost(ctx context.Context, author account.User, draft Draft, key idempotency.Key) (Post, error) {
 	if err := validateDraft(author, draft); err != nil {
 		return Post{}, err
 	}
@@ -40,7 +39,7 @@ func (s *Service) CreatePost(ctx context.Context, author account.User, draft Dra
 	var isNew bool
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
 		var id uuid.UUID
-		id, isNew, err = idempotency.Claim(tx, idempotency.Key{UserID: author.ID, Operation: "createPost", Value: draft.IdempotencyKey})
+		id, isNew, err = idempotency.Claim(tx, key)
 		if err != nil {
 			return err
 		}

@@ -40,17 +40,17 @@ type ReportUpdate struct {
 	CreatedAt time.Time  `json:"created_at"`
 }
 
-// StatusChange is an editor's request. OfficialReply and IdempotencyKey may be empty.
+// StatusChange is an editor's request. OfficialReply may be empty.
 type StatusChange struct {
-	Status         Status
-	OfficialReply  string
-	IdempotencyKey string
+	Status        Status
+	OfficialReply string
 }
 
 // SetStatus moves a report to another status, or adds a reply under its current one, and notifies
 // the author. A repeated call with the same key changes nothing.
-func (s *Service) SetStatus(ctx context.Context, editor account.User, id uuid.UUID, change StatusChange) (Post, error) {
-	key := idempotency.Key{UserID: editor.ID, Operation: "setReportStatus " + id.String(), Value: change.IdempotencyKey}
+func (s *Service) SetStatus(ctx context.Context, editor account.User, id uuid.UUID, change StatusChange, key idempotency.Key) (Post, error) {
+	// A key that is reused for another report must not suppress its change.
+	key.Operation += " " + id.String()
 	update := ReportUpdate{PostID: id, Status: change.Status, OfficialReply: trimToNil(change.OfficialReply), EditorID: &editor.ID}
 	post, err := s.changePost(ctx, editor, id, func(tx *gorm.DB, current Post) error {
 		if _, isNew, err := idempotency.Claim(tx, key); err != nil || !isNew {

@@ -44,7 +44,13 @@ func (h *Handlers) RefreshSession(ctx context.Context, request api.RefreshSessio
 	return api.RefreshSession200JSONResponse(toSession(grant)), nil
 }
 
-func (h *Handlers) SignOut(ctx context.Context, _ api.SignOutRequestObject) (api.SignOutResponseObject, error) {
+func (h *Handlers) SignOut(ctx context.Context, request api.SignOutRequestObject) (api.SignOutResponseObject, error) {
+	// Detaching comes first, because a retry is no longer authenticated once the session is revoked.
+	if deviceID := valueOrZero(request.Body).DeviceID; deviceID != nil {
+		if err := h.Push.DetachDevice(ctx, *deviceID, getUser(ctx).ID); err != nil {
+			return nil, err
+		}
+	}
 	if err := h.Sessions.Revoke(ctx, getRequestState(ctx).identity.SessionID); err != nil {
 		return nil, err
 	}

@@ -10,7 +10,9 @@ import (
 	"belfry/server/internal/clock"
 	"belfry/server/internal/config"
 	"belfry/server/internal/i18n"
+	"belfry/server/internal/push"
 	"belfry/server/internal/ratelimit"
+	"belfry/server/internal/realtime"
 )
 
 // Handlers implements api.StrictServerInterface, with a file for each resource. A method runs only
@@ -31,4 +33,8 @@ type Handlers struct {
 	Users        *account.Users
 	PersonalData *account.PersonalData
 	AuditLog     *audit.Log
+
+	Hub        *realtime.Hub
+	Push       *push.Service
+	PushSender *push.Sender
 }

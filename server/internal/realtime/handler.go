@@ -20,8 +20,8 @@ const (
 type Identifier struct {
 	// GetClientAddress returns the IP address that the per-address limit counts.
 	GetClientAddress func(*fiber.Ctx) string
-	// AuthenticateUser resolves an access token. An *apperror.Error refuses the connect packet
-	// with its code; any other error closes the socket, so that the client retries.
+	// AuthenticateUser resolves an access token. An error of kind apperror.Unauthenticated refuses
+	// the connect packet with its code; any other closes the socket, so that the client retries.
 	AuthenticateUser func(ctx context.Context, accessToken string) (uuid.UUID, error)
 	// DeriveDeviceKey maps device credentials to a key of EmitToDevices. Wrong credentials derive
 	// a key that nothing is sent to, so a socket may connect before its device is registered.

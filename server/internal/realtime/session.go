@@ -46,6 +46,7 @@ func (s *session) run(ctx context.Context) error {
 	defer stopReader()
 	s.responseTimer = time.NewTimer(settings.PingTimeout)
 	s.pingTimer = time.NewTimer(settings.PingInterval)
+	s.pingTimer.Stop()
 
 	err := s.writeFrame(encodeOpenFrame(uuid.NewString(), settings.PingInterval, settings.PingTimeout))
 	for err == nil {
@@ -104,8 +105,7 @@ func (s *session) handleFrame(ctx context.Context, frame []byte) error {
 	case received.packetType == packetEvent && s.isConnected:
 		return s.handleEvent(received)
 	case received.packetType == packetPong && s.isConnected:
-		s.responseTimer.Stop()
-		s.pingTimer.Reset(s.hub.settings.PingInterval)
+		s.schedulePing()
 		return nil
 	default:
 		return fmt.Errorf("unexpected packet type %d with isConnected=%t", received.packetType, s.isConnected)
@@ -114,7 +114,7 @@ func (s *session) handleFrame(ctx context.Context, frame []byte) error {
 
 func (s *session) handleConnect(ctx context.Context, presented credentials) error {
 	userID, err := s.authenticateUser(ctx, presented.Token)
-	if refusal, isRefusal := errors.AsType[*apperror.Error](err); isRefusal {
+	if refusal, ok := errors.AsType[*apperror.Error](err); ok && refusal.Kind == apperror.Unauthenticated {
 		return errors.Join(err, s.writeFrame(encodeConnectErrorFrame(string(refusal.Code))))
 	}
 	if err != nil {
@@ -126,7 +126,7 @@ func (s *session) handleConnect(ctx context.Context, presented credentials) erro
 	}
 	s.hub.registry.setIdentity(s.client, userID, deviceKey)
 	s.isConnected = true
-	s.responseTimer.Stop()
+	s.schedulePing()
 	return s.writeFrame(encodeConnectFrame(uuid.NewString()))
 }
 
@@ -149,6 +149,11 @@ func (s *session) handleEvent(event packet) error {
 		return nil
 	}
 	return s.writeFrame(encodeAckFrame(event.ackID))
+}
+
+func (s *session) schedulePing() {
+	s.responseTimer.Stop()
+	s.pingTimer.Reset(s.hub.settings.PingInterval)
 }
 
 func (s *session) sendPing() error {

@@ -40,3 +40,10 @@ board.csv.longitude: Längengrad
 board.csv.official_reply: Offizielle Antwort
 board.csv.remark: Vermerk
 board.csv.link: Link
+
+board.page.report_title: 'Meldung Nr. {{.Number}}: {{.Category}}'
+board.page.picture: Das Bild zu diesem Beitrag
+board.page.hearts: Herzen
+board.page.location: Den Ort auf OpenStreetMap zeigen
+board.page.history: Verlauf
+board.page.official_reply: Offizielle Antwort

@@ -40,3 +40,10 @@ board.csv.longitude: Longitude
 board.csv.official_reply: Official reply
 board.csv.remark: Remark
 board.csv.link: Link
+
+board.page.report_title: 'Report no. {{.Number}}: {{.Category}}'
+board.page.picture: The picture of this post
+board.page.hearts: Hearts
+board.page.location: Show the location on OpenStreetMap
+board.page.history: Progress
+board.page.official_reply: Official reply
