@@ -1,7 +1,6 @@
-import { mkdir, readFile, stat } from 'node:fs/promises';
+import { execFileSync } from 'node:child_process';
+import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import { join, relative } from 'node:path';
-
-import { execa } from 'execa';
 
 type MobilePlatform = 'android' | 'ios';
 
@@ -27,46 +26,51 @@ function getHermescPath(): string {
   return join('node_modules/hermes-compiler/hermesc', executable);
 }
 
-async function readModulePaths(sourceMapPath: string): Promise<string[]> {
-  const { sources } = JSON.parse(await readFile(sourceMapPath, 'utf8')) as { sources: string[] };
+function readModulePaths(sourceMapPath: string): string[] {
+  const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as { sources: string[] };
   return sources.map(source => relative('.', source).replaceAll('\\', '/'));
 }
 
-async function checkBundle(platform: MobilePlatform): Promise<void> {
+function checkBundle(platform: MobilePlatform): void {
   const bundlePath = join(outputDirectory, `${platform}.js`);
   const sourceMapPath = `${bundlePath}.map`;
   const bytecodePath = join(outputDirectory, `${platform}.hbc`);
 
   // Like Gradle and Xcode, this leaves minification to hermesc.
-  await execa({
-    preferLocal: true,
-    env: { BELFRY_API_URL: apiUrl },
-  })`react-native bundle --platform ${platform} --dev false --minify false --entry-file index.js
-    --bundle-output ${bundlePath} --sourcemap-output ${sourceMapPath}`;
+  const options = [
+    ['--platform', platform],
+    ['--dev', 'false'],
+    ['--minify', 'false'],
+    ['--entry-file', 'index.js'],
+    ['--bundle-output', bundlePath],
+    ['--sourcemap-output', sourceMapPath],
+    ['--assets-dest', join(outputDirectory, platform)],
+  ];
+  execFileSync(
+    process.execPath,
+    ['node_modules/react-native/cli.js', 'bundle', ...options.flat()],
+    {
+      env: { ...process.env, BELFRY_API_URL: apiUrl },
+      stdio: ['ignore', 'ignore', 'inherit'],
+    },
+  );
 
-  const modulePaths = await readModulePaths(sourceMapPath);
+  const modulePaths = readModulePaths(sourceMapPath);
   const forbiddenPaths = modulePaths.filter(path =>
     forbiddenModules[platform].some(pattern => pattern.test(path)),
   );
   if (forbiddenPaths.length > 0) {
     throw new Error(`The ${platform} bundle must not contain:\n${forbiddenPaths.join('\n')}`);
   }
-  if (!(await readFile(bundlePath, 'utf8')).includes(apiUrl)) {
+  if (!readFileSync(bundlePath, 'utf8').includes(apiUrl)) {
     throw new Error(`The ${platform} bundle does not contain BELFRY_API_URL (${apiUrl})`);
   }
 
-  await execa`${getHermescPath()} -emit-binary -O -w -out ${bytecodePath} ${bundlePath}`;
-  const megabytes = ((await stat(bytecodePath)).size / 1e6).toFixed(1);
+  execFileSync(getHermescPath(), ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath]);
+  const megabytes = (statSync(bytecodePath).size / 1e6).toFixed(1);
   console.log(`${platform}: ${modulePaths.length} modules, ${megabytes} MB of Hermes bytecode`);
 }
 
-async function checkBundles(): Promise<void> {
-  await mkdir(outputDirectory, { recursive: true });
-  await checkBundle('android');
-  await checkBundle('ios');
-}
-
-checkBundles().catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+mkdirSync(outputDirectory, { recursive: true });
+checkBundle('android');
+checkBundle('ios');
