@@ -1492,6 +1492,10 @@ components:
           { type: string, format: date-time, description: 'The item is an alert until this time.' }
         status: { $ref: '#/components/schemas/NewsStatus' }
         publishAt: { type: string, format: date-time, description: 'Absent only on a draft.' }
+        firstPublishedAt:
+          type: string
+          format: date-time
+          description: Once this is set, `sendPush` in an update has no effect.
         sendPush: { type: boolean }
         pushSent: { type: boolean }
         authorId: { $ref: '#/components/schemas/Id' }

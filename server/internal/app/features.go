@@ -6,5 +6,9 @@ func (a *App) wireFeatures() error {
 	a.wireAccounts()
 	a.wireRealtime()
 	a.wirePush()
+	if err := a.wireMedia(); err != nil {
+		return err
+	}
+	a.wireNews()
 	return nil
 }

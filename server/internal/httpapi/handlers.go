@@ -10,9 +10,12 @@ import (
 	"belfry/server/internal/clock"
 	"belfry/server/internal/config"
 	"belfry/server/internal/i18n"
+	"belfry/server/internal/media"
+	"belfry/server/internal/news"
 	"belfry/server/internal/push"
 	"belfry/server/internal/ratelimit"
 	"belfry/server/internal/realtime"
+	"belfry/server/internal/responsecache"
 )
 
 // Handlers implements api.StrictServerInterface, with a file for each resource. A method runs only
@@ -37,4 +40,8 @@ type Handlers struct {
 	Hub        *realtime.Hub
 	Push       *push.Service
 	PushSender *push.Sender
+
+	Media     *media.Service
+	News      *news.Service
+	NewsCache *responsecache.Cache
 }

@@ -2,6 +2,8 @@ package httpapi
 
 import (
 	"github.com/gofiber/fiber/v2"
+	"github.com/gofiber/fiber/v2/middleware/compress"
+	"github.com/gofiber/fiber/v2/middleware/etag"
 
 	"belfry/server/internal/publicpage"
 )
@@ -10,6 +12,11 @@ import (
 func (h *Handlers) registerRoutes(router fiber.Router) {
 	site := publicpage.NewSite(h.Municipality, h.Config.PublicURL, h.Catalog.Localizer(""))
 	router.Get("/socket.io", h.newSocketHandler())
+	router.Get("/media/:file", h.newMediaDownload())
 	router.Use("/assets", publicpage.ServeAssets())
 	router.Get("/legal/:page", site.ServeLegalPage(h.Municipality))
+
+	newsPages := publicpage.NewsPages{Site: site, Now: h.Now, Municipality: h.Municipality, News: h.News, Media: h.Media}
+	router.Get("/share/news/:id", newsPages.ServeItem)
+	router.Get("/feeds/news.atom", etag.New(etag.Config{Weak: true}), compress.New(), newsPages.ServeFeed)
 }

@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"path"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -15,6 +16,7 @@ const uuidLength = 36
 
 // Download is a file on disk that the requester may read.
 type Download struct {
+	// Path is relative to the media directory.
 	Path     string
 	IsPublic bool
 }
@@ -39,7 +41,7 @@ func (s *Service) FindDownload(ctx context.Context, fileName string, signature S
 	if !isAllowed || !file.hasVariant(name) {
 		return Download{}, apperror.ErrNotFound
 	}
-	return Download{Path: s.getDirectory(id).getPath(name), IsPublic: isPublic}, nil
+	return Download{Path: path.Join(id.String(), string(name)), IsPublic: isPublic}, nil
 }
 
 func parseFileName(fileName string) (uuid.UUID, variant, bool) {

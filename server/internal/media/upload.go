@@ -11,6 +11,8 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+
+	"belfry/server/internal/apperror"
 )
 
 // UploadRequest is one file that a user sends.
@@ -29,7 +31,7 @@ func (s *Service) Upload(ctx context.Context, request UploadRequest) (File, erro
 	content := bufio.NewReaderSize(request.Content, sniffLength)
 	head, err := content.Peek(sniffLength)
 	if err != nil && !errors.Is(err, io.EOF) {
-		return File{}, ErrUploadIncomplete.WithCause(err)
+		return File{}, describeReadError(err)
 	}
 	detected, err := detectFormat(head, request.AcceptedTypes)
 	if err != nil {
@@ -107,12 +109,20 @@ func receive(dir directory, content io.Reader, file *File) error {
 	case errors.As(err, &diskError):
 		return err
 	case err != nil:
-		return ErrUploadIncomplete.WithCause(err)
+		return describeReadError(err)
 	case byteCount > int64(limit.maxBytes):
 		return limit.err
 	}
 	file.SizeBytes = byteCount
 	return nil
+}
+
+// describeReadError keeps a reason that the transport has already given.
+func describeReadError(err error) error {
+	if _, hasReason := errors.AsType[*apperror.Error](err); hasReason {
+		return err
+	}
+	return ErrUploadIncomplete.WithCause(err)
 }
 
 func (s *Service) convert(ctx context.Context, dir directory, detected format, file *File) error {

@@ -1,0 +1,82 @@
+// Package responsecache keeps JSON responses encoded and compressed. Nothing is ever invalidated:
+// the caller puts the revision of the data into the key, and old revisions are evicted.
+package responsecache
+
+import (
+	"context"
+	"crypto/sha256"
+	"encoding/json"
+	"fmt"
+	"time"
+
+	"github.com/maypok86/otter/v2"
+	"github.com/valyala/fasthttp"
+
+	"belfry/server/internal/clock"
+)
+
+const maxCacheBytes = 16 << 20
+
+// Content is what a response is built from.
+type Content struct {
+	Value any
+	// ExpiresAt is set if the content will change at that time without a new revision.
+	ExpiresAt *time.Time
+}
+
+// Response is shared between requests and must not be modified.
+type Response struct {
+	JSON        []byte
+	GzippedJSON []byte
+	// ETag is weak, because it stands for both encodings.
+	ETag      string
+	expiresAt *time.Time
+}
+
+// Cache is safe for concurrent use.
+type Cache struct {
+	now       clock.Clock
+	responses *otter.Cache[string, Response]
+}
+
+// New returns an empty cache.
+func New(now clock.Clock) *Cache {
+	return &Cache{now: now, responses: otter.Must(&otter.Options[string, Response]{
+		MaximumWeight: maxCacheBytes,
+		Weigher: func(key string, response Response) uint32 {
+			return uint32(len(key) + cap(response.JSON) + cap(response.GzippedJSON)) //nolint:gosec // A page is far below 4 GB.
+		},
+	})}
+}
+
+// Get returns the response stored under key, or builds it from load. Concurrent calls with the
+// same key share one call of load. Errors are not cached.
+func (c *Cache) Get(ctx context.Context, key string, load func(context.Context) (Content, error)) (Response, error) {
+	loader := otter.LoaderFunc[string, Response](func(ctx context.Context, _ string) (Response, error) {
+		content, err := load(ctx)
+		if err != nil {
+			return Response{}, err
+		}
+		return encode(content)
+	})
+	response, err := c.responses.Get(ctx, key, loader)
+	if err != nil || response.expiresAt == nil || c.now().Before(*response.expiresAt) {
+		return response, err
+	}
+	c.responses.Invalidate(key)
+	return c.responses.Get(ctx, key, loader)
+}
+
+func encode(content Content) (Response, error) {
+	encoded, err := json.Marshal(content.Value)
+	if err != nil {
+		return Response{}, fmt.Errorf("encode response: %w", err)
+	}
+	digest := sha256.Sum256(encoded)
+	return Response{
+		JSON:        encoded,
+		GzippedJSON: fasthttp.AppendGzipBytes(nil, encoded),
+		ETag:        fmt.Sprintf(`W/"%x"`, digest[:12]),
+		expiresAt:   content.ExpiresAt,
+	}, nil
+}
