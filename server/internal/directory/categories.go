@@ -61,7 +61,7 @@ func (s *Service) CreateCategory(ctx context.Context, key idempotency.Key, input
 		}
 		return tx.Create(&category).Error
 	})
-	return category, mapNotFound(err)
+	return category, err
 }
 
 // UpdateCategory replaces the title, icon and colour.
@@ -76,7 +76,7 @@ func (s *Service) UpdateCategory(ctx context.Context, id uuid.UUID, input Catego
 		}
 		return tx.Save(&category).Error
 	})
-	return category, mapNotFound(err)
+	return category, err
 }
 
 // SetCategoryOrder orders the categories as ids does, which must name each of them once.
@@ -104,7 +104,7 @@ func (s *Service) SetCategoryOrder(ctx context.Context, ids []uuid.UUID) error {
 
 // DeleteCategory moves the category's entries to moveTo, which is required if there are any.
 func (s *Service) DeleteCategory(ctx context.Context, actorID, id uuid.UUID, moveTo *uuid.UUID) error {
-	return mapNotFound(s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		var category Category
 		if err := lockRows(tx).Take(&category, "id = ?", id).Error; err != nil {
 			return err
@@ -121,7 +121,7 @@ func (s *Service) DeleteCategory(ctx context.Context, actorID, id uuid.UUID, mov
 		}
 		title := category.GetTitle(s.catalog.Localizer(""))
 		return audit.Record(tx, audit.Entry{Action: audit.CategoryDeleted, ActorID: &actorID, Subject: title})
-	}))
+	})
 }
 
 func moveEntries(tx *gorm.DB, sourceID, targetID uuid.UUID) error {

@@ -40,7 +40,7 @@ func (s *Service) CountEntries(ctx context.Context) (int, error) {
 func (s *Service) GetEntry(ctx context.Context, id uuid.UUID) (Entry, error) {
 	var entry Entry
 	err := s.db.WithContext(ctx).Take(&entry, "id = ?", id).Error
-	return entry, mapNotFound(err)
+	return entry, err
 }
 
 // CreateEntry stores entry under a new id.
@@ -58,18 +58,18 @@ func (s *Service) CreateEntry(ctx context.Context, key idempotency.Key, entry En
 	return s.getSavedEntry(ctx, entry.ID, err)
 }
 
-// UpdateEntry replaces the entry that has entry.ID.
-func (s *Service) UpdateEntry(ctx context.Context, entry Entry) (Entry, error) {
+// UpdateEntry replaces the entry that has id.
+func (s *Service) UpdateEntry(ctx context.Context, id uuid.UUID, entry Entry) (Entry, error) {
 	if err := s.prepareEntry(&entry); err != nil {
 		return Entry{}, err
 	}
-	err := s.db.WithContext(ctx).Where("id = ?", entry.ID).Select("*").Updates(&entry).Error
-	return s.getSavedEntry(ctx, entry.ID, err)
+	err := s.db.WithContext(ctx).Where("id = ?", id).Select("*").Omit("id").Updates(&entry).Error
+	return s.getSavedEntry(ctx, id, err)
 }
 
 // DeleteEntry deletes an entry and logs it.
 func (s *Service) DeleteEntry(ctx context.Context, actorID, id uuid.UUID) error {
-	return mapNotFound(s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		var entry Entry
 		if err := lockRows(tx).Take(&entry, "id = ?", id).Error; err != nil {
 			return err
@@ -78,7 +78,7 @@ func (s *Service) DeleteEntry(ctx context.Context, actorID, id uuid.UUID) error 
 			return fmt.Errorf("delete entry: %w", err)
 		}
 		return audit.Record(tx, audit.Entry{Action: audit.EntryDeleted, ActorID: &actorID, Subject: entry.Name})
-	}))
+	})
 }
 
 func (s *Service) selectEntries(ctx context.Context, filter EntryFilter) *gorm.DB {

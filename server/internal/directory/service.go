@@ -2,7 +2,6 @@
 package directory
 
 import (
-	"errors"
 	"time"
 
 	"gorm.io/gorm"
@@ -28,11 +27,4 @@ func NewService(db *gorm.DB, now clock.Clock, zone *time.Location, catalog *i18n
 // NewUnknownCategoryError reports that the request's field names no category.
 func NewUnknownCategoryError(field string) error {
 	return apperror.InvalidField(field, "unknown_category", nil)
-}
-
-func mapNotFound(err error) error {
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return apperror.ErrNotFound
-	}
-	return err
 }

@@ -73,7 +73,7 @@ func (s *Service) Create(ctx context.Context, idempotencyKey idempotency.Key, ke
 		collection = Collection{ID: id, Key: key}
 		return tx.Create(&collection).Error
 	})
-	return collection, mapError(err)
+	return collection, mapDuplicate(err)
 }
 
 // Update moves a collection to key.
@@ -88,17 +88,17 @@ func (s *Service) Update(ctx context.Context, id uuid.UUID, key Key) (Collection
 		}
 		return tx.Save(&collection).Error
 	})
-	return collection, mapError(err)
+	return collection, mapDuplicate(err)
 }
 
 // Delete removes a collection.
 func (s *Service) Delete(ctx context.Context, id uuid.UUID) error {
-	return mapError(s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := recordCorrection(tx, id); err != nil {
 			return err
 		}
 		return tx.Delete(&Collection{}, "id = ?", id).Error
-	}))
+	})
 }
 
 // recordCorrection locks the collection and records its key, which is about to be vacated.
@@ -142,13 +142,9 @@ func (s *Service) getToday() time.Time {
 	return localdate.FromTime(s.now(), s.municipality.Location)
 }
 
-func mapError(err error) error {
-	switch {
-	case errors.Is(err, gorm.ErrRecordNotFound):
-		return apperror.ErrNotFound
-	case errors.Is(err, gorm.ErrDuplicatedKey):
+func mapDuplicate(err error) error {
+	if errors.Is(err, gorm.ErrDuplicatedKey) {
 		return ErrDuplicate
-	default:
-		return err
 	}
+	return err
 }
