@@ -1,5 +1,6 @@
 import { createAccount, type Backend } from '../backend/accounts';
 import type { DemoContext } from './DemoContext';
+import { seedDirectory } from './directory/seedDirectory';
 import { seedNews } from './news/seedNews';
 import { people } from './people';
 import { seedPosts } from './posts/seedPosts';
@@ -20,5 +21,5 @@ export async function seedDemo(backend: Backend): Promise<void> {
     accounts: await createAccounts(backend),
     databaseUrl: backend.environment.DATABASE_URL,
   };
-  await Promise.all([seedNews(context), seedPosts(context)]);
+  await Promise.all([seedNews(context), seedPosts(context), seedDirectory(context)]);
 }

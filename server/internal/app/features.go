@@ -4,6 +4,7 @@ package app
 // a.Handlers, where later steps find them, and registers its jobs.
 func (a *App) wireFeatures() error {
 	a.wireAccounts()
+	a.wireDirectory()
 	a.wireRealtime()
 	a.wirePush()
 	if err := a.wireMedia(); err != nil {

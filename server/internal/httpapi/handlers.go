@@ -9,6 +9,8 @@ import (
 	"belfry/server/internal/audit"
 	"belfry/server/internal/clock"
 	"belfry/server/internal/config"
+	"belfry/server/internal/directory"
+	"belfry/server/internal/directoryimport"
 	"belfry/server/internal/i18n"
 	"belfry/server/internal/media"
 	"belfry/server/internal/news"
@@ -16,6 +18,7 @@ import (
 	"belfry/server/internal/ratelimit"
 	"belfry/server/internal/realtime"
 	"belfry/server/internal/responsecache"
+	"belfry/server/internal/waste"
 )
 
 // Handlers implements api.StrictServerInterface, with a file for each resource. A method runs only
@@ -44,4 +47,8 @@ type Handlers struct {
 	Media     *media.Service
 	News      *news.Service
 	NewsCache *responsecache.Cache
+
+	Directory       *directory.Service
+	DirectoryImport *directoryimport.Service
+	Waste           *waste.Service
 }

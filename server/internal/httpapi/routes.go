@@ -19,4 +19,6 @@ func (h *Handlers) registerRoutes(router fiber.Router) {
 	newsPages := publicpage.NewsPages{Site: site, Now: h.Now, Municipality: h.Municipality, News: h.News, Media: h.Media}
 	router.Get("/share/news/:id", newsPages.ServeItem)
 	router.Get("/feeds/news.atom", etag.New(etag.Config{Weak: true}), compress.New(), newsPages.ServeFeed)
+	router.Get("/feeds/events/:id.ics", h.serveEventCalendar)
+	router.Get("/feeds/waste/:villageId.ics", h.serveWasteFeed)
 }
