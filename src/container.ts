@@ -1,4 +1,5 @@
 import type { PlatformAdapters } from './platform/PlatformAdapters';
+import { createBoard, type Board } from './stores/board/createBoard';
 import { createCore, type Core, type CoreOptions } from './stores/createCore';
 import { createRuntime, type Runtime } from './stores/createRuntime';
 import { createNews, type News } from './stores/news/createNews';
@@ -6,11 +7,13 @@ import { createNews, type News } from './stores/news/createNews';
 /** Every store and service of the app. Screens and background tasks share one container. */
 export interface Container extends Core, Runtime {
   news: News;
+  board: Board;
 }
 
 export function createContainer(adapters: PlatformAdapters, options: CoreOptions): Container {
   const core = createCore(adapters, options);
   const news = createNews(core);
+  const board = createBoard(core);
 
-  return { ...core, ...createRuntime(core), news };
+  return { ...core, ...createRuntime(core), news, board };
 }
