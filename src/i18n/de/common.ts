@@ -39,6 +39,12 @@ export const common: typeof english = {
     zoomIn: 'Vergrößern',
     zoomOut: 'Verkleinern',
   },
+  discard: {
+    title: 'Änderungen verwerfen?',
+    message: 'Ihre Eingaben gehen verloren.',
+    confirm: 'Verwerfen',
+    cancel: 'Weiter bearbeiten',
+  },
   form: {
     required: 'Bitte füllen Sie dieses Feld aus.',
     invalid: 'Bitte prüfen Sie diese Eingabe.',

@@ -36,6 +36,12 @@ export const common = {
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
   },
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you have entered will be lost.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
   form: {
     required: 'Please fill this in.',
     invalid: 'Please check this entry.',

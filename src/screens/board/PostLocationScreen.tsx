@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import type { ScreenProps } from '../../navigation/types';
+import { LocationMap } from './post/LocationMap';
+
+export function PostLocationScreen({ route }: ScreenProps<'PostLocation'>): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <Screen testID="post-location" background="surface">
+      <ScreenHeader title={t('post.location.title')} />
+      <LocationMap
+        isInteractive
+        location={route.params}
+        style={{ flex: 1, marginBottom: insets.bottom }}
+      />
+    </Screen>
+  );
+}

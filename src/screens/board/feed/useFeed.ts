@@ -1,0 +1,37 @@
+import { useCallback } from 'react';
+import { useDebounce } from 'use-debounce';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { SEARCH_DEBOUNCE_MS } from '../../../config/network';
+import type { PostQuery } from '../../../domain/postQuery';
+import { useBoardSync } from '../../../hooks/useBoardSync';
+import { useContainer } from '../../../hooks/useContainer';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { selectFeedQuery } from '../../../stores/board/createFeedStore';
+import { findCachedIds } from '../../../stores/board/postLists';
+import type { PagedListState } from '../../../stores/collection/pagedList';
+
+/** The list for the current filter. Until the server has answered, it comes from the cache. */
+export function useFeed(): { query: PostQuery; list: PagedListState } {
+  const { feed, posts, refreshList } = useContainer().board;
+  const isOnline = useIsOnline();
+  const query = useStore(feed, useShallow(selectFeedQuery));
+  const list = useStore(posts, state => state.getList(query));
+  const topicSyncedAt = useStore(
+    posts,
+    state => state.getList({ source: 'feed', category: query.category }).syncedAt,
+  );
+  const ids = useStore(
+    posts,
+    useShallow(state => (list.syncedAt ? list.ids : findCachedIds(state, query))),
+  );
+
+  const [settledSearch] = useDebounce(query.search, SEARCH_DEBOUNCE_MS);
+  const isTyping = query.search !== undefined && query.search !== settledSearch;
+  useBoardSync(useCallback(() => isTyping || refreshList(query), [isTyping, query, refreshList]));
+
+  // Offline, the topic's cached posts are all there is, so a filter's result counts as complete.
+  const syncedAt = list.syncedAt ?? (isOnline ? undefined : topicSyncedAt);
+  return { query, list: { ...list, ids, syncedAt } };
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '../../../components/Icon';
+import { createStyles, radii, spacing } from '../../../theme';
+
+/** Marks a picture or a map that opens full screen. */
+export function EnlargeIcon(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.circle}>
+      <Icon name="arrow-expand" size={20} color="onFloating" />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  circle: {
+    position: 'absolute',
+    top: spacing.md,
+    right: spacing.md,
+    padding: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.floating,
+  },
+}));

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { LinkedText } from '../../../components/LinkedText';
+import { Notice } from '../../../components/Notice';
+import { OfflineBanner } from '../../../components/OfflineBanner';
+import { CategoryBadge } from '../../../components/Post/CategoryBadge';
+import { PostByline } from '../../../components/Post/PostByline';
+import { ReportTimeline } from '../../../components/Post/ReportTimeline';
+import { ScreenContent } from '../../../components/ScreenContent';
+import { acceptsReactions, isAuthor } from '../../../domain/posts';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useOpenLink } from '../../../hooks/useOpenLink';
+import { useTime } from '../../../hooks/useTime';
+import { useUserId } from '../../../hooks/useUserId';
+import type { Post } from '../../../services/api/generated';
+import { spacing } from '../../../theme';
+import { AuthorActions } from './AuthorActions';
+import { HiddenNotice } from './HiddenNotice';
+import { PostLocation } from './PostLocation';
+import { PostPhoto } from './PostPhoto';
+import { PostVideo } from './PostVideo';
+import { ReaderActions } from './ReaderActions';
+
+export function PostContent({ post }: { post: Post }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDayAndTime } = useTime();
+  const isOnline = useIsOnline();
+  const openLink = useOpenLink();
+  const isOwnPost = isAuthor(post, useUserId());
+  const { media, location, report } = post;
+
+  return (
+    <ScreenContent isFlush>
+      {media?.type === 'image' && <PostPhoto media={media} />}
+      {media?.type === 'video' && <PostVideo media={media} />}
+      <View style={styles.body}>
+        {!isOnline && <OfflineBanner message={t('post.offline')} />}
+        {post.visibility === 'hidden' && <HiddenNotice hiding={post.hiding} />}
+        <PostByline
+          post={post}
+          time={formatDayAndTime(post.createdAt)}
+          badge={<CategoryBadge category={post.category} />}
+        />
+        {report?.withdrawn ? (
+          <Notice
+            tone="slate"
+            icon="undo-variant"
+            title={t('post.withdrawn.title')}
+            message={t('post.withdrawn.message')}
+          />
+        ) : (
+          <LinkedText text={post.text} onOpenLink={openLink} />
+        )}
+        {isOwnPost && <AuthorActions post={post} />}
+        {report && <ReportTimeline report={report} />}
+        {location && <PostLocation location={location} />}
+        {!isOwnPost && acceptsReactions(post) && <ReaderActions post={post} />}
+      </View>
+    </ScreenContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: spacing.lg, paddingTop: spacing.lg, paddingHorizontal: spacing.gutter },
+});

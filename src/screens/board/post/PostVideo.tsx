@@ -1,0 +1,61 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Picture } from '../../../components/Picture';
+import { VideoLabel } from '../../../components/Post/VideoLabel';
+import { Touchable } from '../../../components/Touchable';
+import { useCachedUri } from '../../../hooks/useCachedUri';
+import { useContainer } from '../../../hooks/useContainer';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import type { Media } from '../../../services/api/generated';
+import { getMediaAspectRatio } from './getMediaAspectRatio';
+
+/** Loads nothing but the thumbnail until the resident starts the video. */
+export function PostVideo({ media }: { media: Media }): ReactElement {
+  const { t } = useTranslation();
+  const { adapters, board } = useContainer();
+  const isOnline = useIsOnline();
+  const posterUri = useCachedUri(board.thumbnails, media.thumbUrl);
+  const [playback, setPlayback] = useState<'stopped' | 'playing' | 'failed'>('stopped');
+  const { Video } = adapters.components;
+  const aspectRatio = getMediaAspectRatio(media);
+  // A screen that is covered stays mounted, and its video must not play on.
+  useFocusEffect(useCallback(() => () => setPlayback('stopped'), []));
+
+  if (playback === 'playing') {
+    return (
+      <Video
+        uri={media.url}
+        posterUri={posterUri}
+        accessibilityLabel={t('post.media.video')}
+        style={{ width: '100%', aspectRatio }}
+        onError={() => setPlayback('failed')}
+      />
+    );
+  }
+
+  const poster = <Picture uri={posterUri} aspectRatio={aspectRatio} />;
+  if (media.processing || !isOnline) {
+    return (
+      <View>
+        {poster}
+        <VideoLabel
+          icon={isOnline ? 'progress-clock' : 'cloud-off-outline'}
+          text={t(isOnline ? 'post.media.preparing' : 'post.media.offline')}
+        />
+      </View>
+    );
+  }
+  const hasFailed = playback === 'failed';
+  return (
+    <Touchable onPress={() => setPlayback('playing')}>
+      {poster}
+      <VideoLabel
+        icon={hasFailed ? 'refresh' : 'play'}
+        text={t(hasFailed ? 'post.media.failed' : 'post.media.play')}
+      />
+    </Touchable>
+  );
+}
