@@ -26,6 +26,8 @@ export function ChipRow<Value>({
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
   const [rowWidth, setRowWidth] = useState(0);
+  const [contentWidth, setContentWidth] = useState(0);
+  const [offset, setOffset] = useState(0);
   const [chipLayouts, setChipLayouts] = useState<Record<string, LayoutRectangle>>({});
   const selectedLayout = chipLayouts[String(value)];
   const selectedCenter = selectedLayout ? selectedLayout.x + selectedLayout.width / 2 : 0;
@@ -65,11 +67,16 @@ export function ChipRow<Value>({
         horizontal
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={50}
+        onScroll={event => setOffset(event.nativeEvent.contentOffset.x)}
+        onContentSizeChange={setContentWidth}
       >
         {chips}
       </ScrollView>
-      <EdgeFade edge="left" color={colors[background]} />
-      <EdgeFade edge="right" color={colors[background]} />
+      {offset > spacing.gutter && <EdgeFade edge="left" color={colors[background]} />}
+      {offset + rowWidth < contentWidth - spacing.gutter && (
+        <EdgeFade edge="right" color={colors[background]} />
+      )}
     </View>
   );
 }

@@ -81,8 +81,12 @@ const useStyles = createStyles(({ colors, isLargeText, typography }) => ({
     borderBottomColor: colors.border,
     backgroundColor: colors.surface,
   },
-  side: { flexGrow: isLargeText ? 0 : 1, minWidth: sizes.touchTarget, flexDirection: 'row' },
-  texts: { flexShrink: 1, maxWidth: isLargeText ? '82%' : undefined },
+  side: {
+    flexGrow: isLargeText ? 0 : 1,
+    minWidth: sizes.touchTarget + spacing.sm,
+    flexDirection: 'row',
+  },
+  texts: { flexShrink: 1, maxWidth: isLargeText ? '80%' : undefined },
   // A header that never scrolls away must leave the content most of the screen.
   title: {
     fontSize: Math.min(typography.heading.fontSize, 22),

@@ -82,6 +82,7 @@ export function TabBar({ tabs, state, navigation, insets }: TabBarProps): ReactE
 const useStyles = createStyles(({ colors }) => ({
   bar: {
     flexDirection: 'row',
+    paddingHorizontal: 2,
     borderTopWidth: 1,
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
@@ -94,12 +95,12 @@ const useStyles = createStyles(({ colors }) => ({
     paddingVertical: spacing.sm,
   },
   pill: {
-    width: 56,
+    width: 54,
     height: 30,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
   },
   selectedPill: { backgroundColor: colors.accent },
-  badge: { position: 'absolute', top: spacing.sm, width: 48, height: 30 },
+  badge: { position: 'absolute', top: 7, width: 54, height: 30 },
 }));

@@ -20,9 +20,10 @@ export function ThemeProvider({
   children,
 }: ThemeProviderProps): ReactElement {
   const systemScheme = useColorScheme();
-  const fontScale = useWindowDimensions().fontScale * textScale;
+  const { width, fontScale: systemFontScale } = useWindowDimensions();
+  const fontScale = systemFontScale * textScale;
   const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark';
-  const theme = useMemo(() => createTheme(isDark, fontScale), [isDark, fontScale]);
+  const theme = useMemo(() => createTheme(isDark, fontScale, width), [isDark, fontScale, width]);
 
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

@@ -7,9 +7,8 @@ import {
   type Tone,
   type ToneName,
 } from './colors';
-import { createTypography, type Typography } from './typography';
+import { createTypography, getMaxFontScale, type Typography } from './typography';
 
-const MAX_FONT_SCALE = 2;
 const LARGE_TEXT_FONT_SCALE = 1.4;
 
 export interface Theme {
@@ -18,19 +17,24 @@ export interface Theme {
   tones: Record<ToneName, Tone>;
   /** Font styles with `fontScale` already applied. */
   typography: Typography;
-  /** The system's text size multiplied by the app's, at most 2. */
+  /** The system's text size multiplied by the app's, from 1 to `getMaxFontScale`. */
   fontScale: number;
   /** Whether rows stack and grids drop columns to leave their text enough width. */
   isLargeText: boolean;
 }
 
-export function createTheme(isDark: boolean, requestedFontScale: number): Theme {
-  const fontScale = Math.min(requestedFontScale, MAX_FONT_SCALE);
+export function createTheme(
+  isDark: boolean,
+  requestedFontScale: number,
+  windowWidth: number,
+): Theme {
+  const maxFontScale = getMaxFontScale(windowWidth);
+  const fontScale = Math.max(1, Math.min(requestedFontScale, maxFontScale));
   return {
     isDark,
     colors: isDark ? darkColors : lightColors,
     tones: isDark ? darkTones : lightTones,
-    typography: createTypography(fontScale),
+    typography: createTypography(fontScale, maxFontScale),
     fontScale,
     isLargeText: fontScale >= LARGE_TEXT_FONT_SCALE,
   };

@@ -33,11 +33,12 @@ export function Input({
   ref,
   ...input
 }: InputProps): ReactElement {
-  const { colors, isDark, typography } = useTheme();
+  const { colors, isDark, isLargeText, typography } = useTheme();
   const styles = useStyles();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const isMultiline = minLineCount > 1;
+  const isCounterInline = !isMultiline && !isLargeText;
   const minHeight = Math.min(minLineCount * typography.body.lineHeight + spacing.xl, MAX_HEIGHT);
   const length = [...input.value].length;
 
@@ -51,7 +52,11 @@ export function Input({
       isFocused={isFocused}
       onFocusRequest={() => inputRef.current?.focus()}
     >
-      <InputFrame isFocused={isFocused} isInvalid={Boolean(error)}>
+      <InputFrame
+        isFocused={isFocused}
+        isInvalid={Boolean(error)}
+        style={isCounterInline && styles.row}
+      >
         <TextInput
           ref={inputRef}
           aria-label={label}
@@ -65,7 +70,11 @@ export function Input({
             setIsFocused(false);
             onBlur?.();
           }}
-          style={[styles.input, isMultiline && [styles.multiline, { minHeight }]]}
+          style={[
+            styles.input,
+            isCounterInline && styles.inputInRow,
+            isMultiline && [styles.multiline, { minHeight }],
+          ]}
           {...input}
         />
         {maxLength ? (
@@ -73,7 +82,7 @@ export function Input({
             variant={length > maxLength ? 'captionBold' : 'caption'}
             color={length > maxLength ? 'red' : 'textMuted'}
             align="right"
-            style={styles.counter}
+            style={isCounterInline ? styles.counterInRow : styles.counter}
           >
             {`${length} / ${maxLength}`}
           </Text>
@@ -101,5 +110,8 @@ const useStyles = createStyles(({ colors, typography }) => ({
     lineHeight: typography.body.lineHeight,
     textAlignVertical: 'top',
   },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  inputInRow: { flex: 1, minWidth: 0 },
+  counterInRow: { paddingRight: 14 },
   counter: { marginTop: -spacing.xs, paddingHorizontal: 14, paddingBottom: spacing.sm },
 }));
