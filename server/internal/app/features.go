@@ -11,5 +11,6 @@ func (a *App) wireFeatures() error {
 		return err
 	}
 	a.wireNews()
+	a.wireBoard()
 	return nil
 }

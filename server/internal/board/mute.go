@@ -10,11 +10,10 @@ import (
 	"belfry/server/internal/apperror"
 )
 
-// MutedUser is an author whose posts one user does not want to see. Its JSON form is part of the
-// account export.
+// MutedUser is an author whose posts one user does not want to see.
 type MutedUser struct {
-	ID          uuid.UUID `json:"id"`
-	DisplayName string    `json:"displayName"`
+	ID          uuid.UUID
+	DisplayName string
 }
 
 // MuteUser hides authorID's posts from userID alone. Only someone who has a post can be muted,

@@ -7,6 +7,7 @@ import (
 	"belfry/server/internal/account"
 	"belfry/server/internal/api"
 	"belfry/server/internal/audit"
+	"belfry/server/internal/board"
 	"belfry/server/internal/clock"
 	"belfry/server/internal/config"
 	"belfry/server/internal/directory"
@@ -47,6 +48,7 @@ type Handlers struct {
 	Media     *media.Service
 	News      *news.Service
 	NewsCache *responsecache.Cache
+	Board     *board.Service
 
 	Directory       *directory.Service
 	DirectoryImport *directoryimport.Service

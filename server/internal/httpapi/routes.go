@@ -18,6 +18,7 @@ func (h *Handlers) registerRoutes(router fiber.Router) {
 
 	newsPages := publicpage.NewsPages{Site: site, Now: h.Now, Municipality: h.Municipality, News: h.News, Media: h.Media}
 	router.Get("/share/news/:id", newsPages.ServeItem)
+	router.Get("/share/posts/:id", publicpage.PostPages{Site: site, Board: h.Board, Media: h.Media}.ServePost)
 	router.Get("/feeds/news.atom", etag.New(etag.Config{Weak: true}), compress.New(), newsPages.ServeFeed)
 	router.Get("/feeds/events/:id.ics", h.serveEventCalendar)
 	router.Get("/feeds/waste/:villageId.ics", h.serveWasteFeed)

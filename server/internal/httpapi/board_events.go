@@ -1,0 +1,33 @@
+package httpapi
+
+import (
+	"github.com/google/uuid"
+
+	"belfry/server/internal/api"
+	"belfry/server/internal/board"
+)
+
+// BoardEvents implements board.EventPublisher with the payloads of the contract.
+type BoardEvents struct {
+	Handlers *Handlers
+}
+
+func (e BoardEvents) PublishPostCreated(post board.Post, mutingUserIDs []uuid.UUID) {
+	e.Handlers.Hub.EmitToBoard("post:new", e.Handlers.toPost(post), mutingUserIDs)
+}
+
+func (e BoardEvents) PublishPostUpdated(post board.Post, mutingUserIDs []uuid.UUID) {
+	e.Handlers.Hub.EmitToBoard("post:update", e.Handlers.toPost(post), mutingUserIDs)
+}
+
+func (e BoardEvents) PublishReportStatus(report board.Post, mutingUserIDs []uuid.UUID) {
+	e.Handlers.Hub.EmitToBoard("report:status", api.ReportStatusEvent{PostID: report.ID, Report: toReport(report)}, mutingUserIDs)
+}
+
+func (e BoardEvents) PublishPostDeleted(postID uuid.UUID) {
+	e.Handlers.Hub.EmitToBoard("post:delete", api.PostDeletedEvent{PostID: postID}, nil)
+}
+
+func (e BoardEvents) PublishHeartCount(postID uuid.UUID, count int) {
+	e.Handlers.Hub.EmitToBoard("heart:count", api.HeartCountEvent{PostID: postID, Count: count}, nil)
+}
