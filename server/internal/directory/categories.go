@@ -105,8 +105,11 @@ func (s *Service) SetCategoryOrder(ctx context.Context, ids []uuid.UUID) error {
 // DeleteCategory moves the category's entries to moveTo, which is required if there are any.
 func (s *Service) DeleteCategory(ctx context.Context, actorID, id uuid.UUID, moveTo *uuid.UUID) error {
 	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := LockEntries(tx); err != nil {
+			return err
+		}
 		var category Category
-		if err := lockRows(tx).Take(&category, "id = ?", id).Error; err != nil {
+		if err := tx.Take(&category, "id = ?", id).Error; err != nil {
 			return err
 		}
 		if moveTo != nil {

@@ -81,6 +81,15 @@ func (s *Service) DeleteEntry(ctx context.Context, actorID, id uuid.UUID) error 
 	})
 }
 
+// LockEntries makes other writers of entries wait until tx ends; readers do not wait. A transaction
+// that writes many entries calls it first, so that two of them cannot deadlock.
+func LockEntries(tx *gorm.DB) error {
+	if err := tx.Exec("LOCK TABLE directory_entries IN EXCLUSIVE MODE").Error; err != nil {
+		return fmt.Errorf("lock entries: %w", err)
+	}
+	return nil
+}
+
 func (s *Service) selectEntries(ctx context.Context, filter EntryFilter) *gorm.DB {
 	query := s.db.WithContext(ctx).Model(&Entry{})
 	if filter.CategoryID != nil {

@@ -3,7 +3,6 @@ package directoryimport
 
 import (
 	"context"
-	"fmt"
 	"time"
 
 	"github.com/google/uuid"
@@ -11,6 +10,7 @@ import (
 
 	"belfry/server/internal/audit"
 	"belfry/server/internal/clock"
+	"belfry/server/internal/directory"
 	"belfry/server/internal/i18n"
 	"belfry/server/internal/importfile"
 	"belfry/server/internal/spreadsheet"
@@ -66,9 +66,8 @@ func (s *Service) Apply(ctx context.Context, actorID uuid.UUID, request Request)
 	}
 	var plan importPlan
 	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		// Other writers wait, so the plan stays true until it is stored; readers do not.
-		if err := tx.Exec("LOCK TABLE directory_entries IN EXCLUSIVE MODE").Error; err != nil {
-			return fmt.Errorf("lock entries: %w", err)
+		if err := directory.LockEntries(tx); err != nil {
+			return err
 		}
 		if plan, err = s.planImport(tx, request, table); err != nil {
 			return err
