@@ -13,8 +13,10 @@ import (
 
 func (h *Handlers) ListEntries(ctx context.Context, request api.ListEntriesRequestObject) (api.ListEntriesResponseObject, error) {
 	filter := directory.EntryFilter{CategoryID: request.Params.CategoryID, IncludesPast: valueOrZero(request.Params.IncludePast)}
-	entries, err := h.Directory.ListEntries(ctx, filter)
-	return api.ListEntries200JSONResponse{Items: mapSlice(entries, toAPIEntry)}, err
+	return getCachedResponse(ctx, h.DirectoryCache, h.Directory, func(ctx context.Context) (any, error) {
+		entries, err := h.Directory.ListEntries(ctx, filter)
+		return api.DirectoryEntryList{Items: mapSlice(entries, toAPIEntry)}, err
+	})
 }
 
 func (h *Handlers) GetEntry(ctx context.Context, request api.GetEntryRequestObject) (api.GetEntryResponseObject, error) {

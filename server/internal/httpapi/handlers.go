@@ -51,6 +51,7 @@ type Handlers struct {
 	Board     *board.Service
 
 	Directory       *directory.Service
+	DirectoryCache  *responsecache.Cache
 	DirectoryImport *directoryimport.Service
 	Waste           *waste.Service
 }

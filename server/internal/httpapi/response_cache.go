@@ -3,19 +3,35 @@ package httpapi
 import (
 	"context"
 	"strings"
+	"time"
 
 	"github.com/gofiber/fiber/v2"
 
 	"belfry/server/internal/responsecache"
 )
 
-// cachedResponse answers the public news operations with bytes that are already encoded.
+// cachedResponse answers the most frequent public reads with bytes that are already encoded.
 type cachedResponse responsecache.Response
 
-// getCachedNews returns the response to the current request, whose body load builds on a miss. The
-// revision and the expiry are read before the content, so they can only be too old, never too new.
+// revisionSource tells when the responses built from a feature's data become stale.
+type revisionSource interface {
+	GetRevision(ctx context.Context) (string, error)
+	FindNextExpiry(ctx context.Context) (*time.Time, error)
+}
+
 func (h *Handlers) getCachedNews(ctx context.Context, load func(context.Context) (any, error)) (cachedResponse, error) {
-	revision, err := h.News.GetRevision(ctx)
+	return getCachedResponse(ctx, h.NewsCache, h.News, load)
+}
+
+// getCachedResponse returns the response to the current request, whose body load builds on a miss.
+// The revision and the expiry are read before the content, so they can only be too old, never too new.
+func getCachedResponse(
+	ctx context.Context,
+	cache *responsecache.Cache,
+	source revisionSource,
+	load func(context.Context) (any, error),
+) (cachedResponse, error) {
+	revision, err := source.GetRevision(ctx)
 	if err != nil {
 		return cachedResponse{}, err
 	}
@@ -23,8 +39,8 @@ func (h *Handlers) getCachedNews(ctx context.Context, load func(context.Context)
 	c := getRequestState(ctx).fiber
 	key := revision + c.Path() + "?" + string(c.Request().URI().QueryString())
 
-	response, err := h.NewsCache.Get(ctx, key, func(ctx context.Context) (responsecache.Content, error) {
-		expiresAt, err := h.News.FindNextExpiry(ctx)
+	response, err := cache.Get(ctx, key, func(ctx context.Context) (responsecache.Content, error) {
+		expiresAt, err := source.FindNextExpiry(ctx)
 		if err != nil {
 			return responsecache.Content{}, err
 		}
@@ -43,6 +59,10 @@ func (r cachedResponse) VisitGetNewsResponse(c *fiber.Ctx) error {
 }
 
 func (r cachedResponse) VisitGetNewsManifestResponse(c *fiber.Ctx) error {
+	return r.send(c)
+}
+
+func (r cachedResponse) VisitListEntriesResponse(c *fiber.Ctx) error {
 	return r.send(c)
 }
 
