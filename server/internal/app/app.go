@@ -101,6 +101,7 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 	}
 	group.Go(func() error {
 		<-ctx.Done()
+		a.Handlers.Logger.Info("shutting down")
 		err := server.ShutdownWithTimeout(shutdownTimeout)
 		// Shutdown closes the listener only if the server has already started to accept.
 		_ = listener.Close()
