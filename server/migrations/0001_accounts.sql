@@ -53,7 +53,7 @@ CREATE INDEX code_requests_due ON code_requests (send_at) WHERE send_at IS NOT N
 
 -- Keyed hashes of the addresses of accounts that were deleted while blocked.
 CREATE TABLE blocked_addresses (
-    email_hash bytea PRIMARY KEY,
+    email_hash text PRIMARY KEY,
     expires_at timestamptz NOT NULL
 );
 

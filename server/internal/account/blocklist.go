@@ -4,6 +4,7 @@ import (
 	"context"
 	"crypto/hmac"
 	"crypto/sha256"
+	"encoding/hex"
 	"fmt"
 
 	"gorm.io/gorm"
@@ -43,8 +44,8 @@ func (b Blocklist) take(tx *gorm.DB, email string) (bool, error) {
 	return result.RowsAffected > 0, result.Error
 }
 
-func (b Blocklist) hashEmail(email string) []byte {
+func (b Blocklist) hashEmail(email string) string {
 	mac := hmac.New(sha256.New, b.secret)
 	mac.Write([]byte("blocked_address:" + email))
-	return mac.Sum(nil)
+	return hex.EncodeToString(mac.Sum(nil))
 }

@@ -120,9 +120,9 @@ func checkBody(c *fiber.Ctx, body *openapi3.RequestBody) error {
 
 // readBody enforces the size limit, which Fiber's BodyLimit does not do for streamed bodies.
 func readBody(c *fiber.Ctx) ([]byte, error) {
-	body, err := openBody(c, maxJSONBytes)
-	if err != nil {
-		return nil, err
+	body, fits := openBody(c, maxJSONBytes)
+	if !fits {
+		return nil, apperror.ErrTooLarge
 	}
 	content, err := io.ReadAll(body)
 	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
@@ -135,13 +135,14 @@ func readBody(c *fiber.Ctx) ([]byte, error) {
 }
 
 // openBody returns the request's stream, which fails with an http.MaxBytesError after maxBytes.
-func openBody(c *fiber.Ctx, maxBytes int) (io.Reader, error) {
+// fits is false if the declared length already exceeds maxBytes.
+func openBody(c *fiber.Ctx, maxBytes int) (body io.Reader, fits bool) {
 	if c.Request().Header.ContentLength() > maxBytes {
-		return nil, apperror.ErrTooLarge
+		return nil, false
 	}
 	stream := c.Context().RequestBodyStream()
 	if stream == nil {
-		return http.NoBody, nil
+		return http.NoBody, true
 	}
-	return http.MaxBytesReader(nil, io.NopCloser(stream), int64(maxBytes)), nil
+	return http.MaxBytesReader(nil, io.NopCloser(stream), int64(maxBytes)), true
 }

@@ -19,8 +19,11 @@ import (
 // multipartOverheadBytes allows for the boundaries, the part headers and an import's options.
 const multipartOverheadBytes = 2 << 20
 
-// errUploadInterrupted is Unavailable, so that the app retries.
-var errUploadInterrupted = apperror.New(apperror.Unavailable, "upload_interrupted")
+var (
+	errUploadTooLarge = apperror.New(apperror.TooLarge, "upload_too_large")
+	// errUploadInterrupted is Unavailable, so that the app retries.
+	errUploadInterrupted = apperror.New(apperror.Unavailable, "upload_interrupted")
+)
 
 // streamingUploads replaces the generated adapters of the upload operations, which read the whole
 // body into memory. The strict handlers receive a multipart.Reader over the connection instead.
@@ -115,11 +118,12 @@ func (h *Handlers) drainRefusedUpload(c *fiber.Ctx) error {
 }
 
 func openUpload(c *fiber.Ctx, maxFileBytes int) (io.Reader, error) {
-	body, err := openBody(c, maxFileBytes+multipartOverheadBytes)
-	if err != nil {
-		return nil, err
+	sizeError := errUploadTooLarge.WithArguments(apperror.Arguments{"Megabytes": maxFileBytes >> 20})
+	body, fits := openBody(c, maxFileBytes+multipartOverheadBytes)
+	if !fits {
+		return nil, sizeError
 	}
-	return progressReader{body: body, connection: c.Context().Conn()}, nil
+	return progressReader{body: body, connection: c.Context().Conn(), sizeError: sizeError}, nil
 }
 
 // progressReader applies the read timeout to each read, so that a slow upload succeeds as long as
@@ -127,6 +131,7 @@ func openUpload(c *fiber.Ctx, maxFileBytes int) (io.Reader, error) {
 type progressReader struct {
 	body       io.Reader
 	connection net.Conn
+	sizeError  *apperror.Error
 }
 
 func (r progressReader) Read(buffer []byte) (int, error) {
@@ -138,7 +143,7 @@ func (r progressReader) Read(buffer []byte) (int, error) {
 		return count, err
 	}
 	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
-		return count, apperror.ErrTooLarge.WithCause(err)
+		return count, r.sizeError.WithCause(err)
 	}
 	return count, errUploadInterrupted.WithCause(err)
 }

@@ -7,6 +7,7 @@ error.too_large: Das ist zu groß zum Senden.
 error.validation_failed: Bitte prüfen Sie Ihre Eingaben.
 error.rate_limited: Das waren zu viele Versuche in kurzer Zeit. Bitte versuchen Sie es später erneut.
 error.unavailable: Der Dienst ist gerade nicht erreichbar. Bitte versuchen Sie es gleich noch einmal.
+error.upload_too_large: Die Datei ist größer als {{.Megabytes}} MB.
 error.upload_interrupted: Das Hochladen wurde unterbrochen. Bitte versuchen Sie es noch einmal.
 
 field.required: Bitte füllen Sie dieses Feld aus.

@@ -7,6 +7,7 @@ error.too_large: This is too large to send.
 error.validation_failed: Please check what you entered.
 error.rate_limited: That was too many attempts in a short time. Please try again later.
 error.unavailable: The service is not available right now. Please try again in a moment.
+error.upload_too_large: The file is larger than {{.Megabytes}} MB.
 error.upload_interrupted: The upload was interrupted. Please try again.
 
 field.required: Please fill this in.
