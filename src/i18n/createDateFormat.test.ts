@@ -4,7 +4,12 @@ import { createI18n } from './createI18n';
 
 function buildFormat(language: 'en' | 'de') {
   const timeZone = createTimeZone('Europe/Berlin');
-  return createDateFormat({ t: createI18n(language).t, language, timeZone, now: new Date('2027-01-11T08:00:00Z') });
+  return createDateFormat({
+    t: createI18n(language).t,
+    language,
+    timeZone,
+    now: new Date('2027-01-11T08:00:00Z'),
+  });
 }
 
 it.each([

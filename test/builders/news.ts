@@ -26,7 +26,10 @@ export function buildNewsItem(overrides: Partial<NewsItem> = {}): NewsItem {
 /** `count` items titled "Item 0" and so on, newest first, an hour apart. */
 export function buildNewsItems(count: number): NewsItem[] {
   return Array.from({ length: count }, (_, index) =>
-    buildNewsItem({ title: `Item ${index}`, publishAt: new Date(Date.UTC(2027, 0, 10, -index)).toISOString() }),
+    buildNewsItem({
+      title: `Item ${index}`,
+      publishAt: new Date(Date.UTC(2027, 0, 10, -index)).toISOString(),
+    }),
   );
 }
 

@@ -16,7 +16,8 @@ async function openItem(id = item.id, phone = createPhone()) {
   return phone;
 }
 
-const pressButton = async (name: string | RegExp) => userEvent.press(await screen.findByRole('button', { name }));
+const pressButton = async (name: string | RegExp) =>
+  userEvent.press(await screen.findByRole('button', { name }));
 
 it('opens from a link on a cold start', async () => {
   await openItem();
@@ -31,7 +32,9 @@ it('says that a deleted item is no longer available', async () => {
 it('shares the public page', async () => {
   const { adapters } = await openItem();
   await pressButton('Share');
-  expect(adapters.share.shareText).toHaveBeenCalledWith(expect.objectContaining({ url: `${API_URL}/share/news/${item.id}` }));
+  expect(adapters.share.shareText).toHaveBeenCalledWith(
+    expect.objectContaining({ url: `${API_URL}/share/news/${item.id}` }),
+  );
 });
 
 it('lists a saved item under Saved', async () => {
@@ -49,7 +52,10 @@ it('hands a PDF to the system where the web view cannot render it', async () => 
   await openItem(item.id, phone);
   await pressButton(/Stall plan/);
   await waitFor(() =>
-    expect(phone.adapters.fileViewer.open).toHaveBeenCalledWith(`news/${attachment.id}.pdf`, 'application/pdf'),
+    expect(phone.adapters.fileViewer.open).toHaveBeenCalledWith(
+      `news/${attachment.id}.pdf`,
+      'application/pdf',
+    ),
   );
 });
 

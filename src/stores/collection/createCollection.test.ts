@@ -10,7 +10,10 @@ type Page = { items: Item[]; nextCursor: string | null };
 
 /** Each letter of `ids` is one item. */
 const buildLetterPage = (ids: string, nextCursor: string | null = null): Page =>
-  buildPage([...ids].map(id => ({ id })), nextCursor);
+  buildPage(
+    [...ids].map(id => ({ id })),
+    nextCursor,
+  );
 
 function setUp(revalidatedCount = 0) {
   const fetchPage = jest.fn<Promise<Page>, unknown[]>();

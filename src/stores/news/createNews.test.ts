@@ -1,4 +1,9 @@
-import { buildAttachment, buildNewsImage, buildNewsItem, buildNewsItems } from '../../../test/builders/news';
+import {
+  buildAttachment,
+  buildNewsImage,
+  buildNewsItem,
+  buildNewsItems,
+} from '../../../test/builders/news';
 import { createPhone } from '../../../test/createPhone';
 import { buildErrorReply } from '../../../test/servers/createHttpServer';
 import { serveNews } from '../../../test/servers/serveNews';
@@ -7,7 +12,10 @@ import type { NewsItem } from '../../services/api/generated';
 const MB = 1000 * 1000;
 
 /** A background run resolves only once items and files are in sync. */
-async function setUpSynced(items: NewsItem[], prepare?: (phone: ReturnType<typeof createPhone>) => void) {
+async function setUpSynced(
+  items: NewsItem[],
+  prepare?: (phone: ReturnType<typeof createPhone>) => void,
+) {
   const phone = createPhone();
   prepare?.(phone);
   const container = phone.buildContainer();
@@ -24,7 +32,8 @@ async function setUpSynced(items: NewsItem[], prepare?: (phone: ReturnType<typeo
   }
 
   await sync(items);
-  const isStored = (file: { url: string }) => container.news.files.getState().findName(file.url) !== undefined;
+  const isStored = (file: { url: string }) =>
+    container.news.files.getState().findName(file.url) !== undefined;
   return { phone, news: container.news, sync, isStored, listTitlesAfterOfflineRestart };
 }
 
@@ -75,7 +84,9 @@ describe('items', () => {
     const { phone, sync } = await setUpSynced([item, ...otherItems]);
     phone.adapters.storage.setMany.mockClear();
     await sync([{ ...item, version: 2 }, ...otherItems]);
-    const keys = phone.adapters.storage.setMany.mock.calls.flatMap(([entries]) => Object.keys(entries));
+    const keys = phone.adapters.storage.setMany.mock.calls.flatMap(([entries]) =>
+      Object.keys(entries),
+    );
     expect(keys.filter(key => key.startsWith('news/'))).toEqual([`news/${item.id}`]);
   });
 });
@@ -84,7 +95,9 @@ describe('files', () => {
   it('stores the pictures of an item that was never opened', async () => {
     const image = buildNewsImage();
     const { isStored } = await setUpSynced([buildNewsItem({ images: [image] })]);
-    expect([image.url, image.thumbUrl, image.squareThumbUrl].map(url => isStored({ url }))).toEqual([true, true, true]);
+    expect([image.url, image.thumbUrl, image.squareThumbUrl].map(url => isStored({ url }))).toEqual(
+      [true, true, true],
+    );
   });
 
   it('removes the files of a deleted item', async () => {
