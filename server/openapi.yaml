@@ -421,7 +421,8 @@ paths:
             name: villageIds,
             in: query,
             explode: false,
-            schema: { $ref: '#/components/schemas/VillageIds' },
+            schema:
+              { type: array, maxItems: 50, items: { $ref: '#/components/schemas/VillageId' } },
           }
       responses:
         '200':
@@ -1190,7 +1191,8 @@ components:
       in: query
       explode: false
       description: Restricts the answer to these items.
-      schema: { $ref: '#/components/schemas/NewsIds' }
+      # Inline, because the app's generator ignores `explode` on a referenced schema.
+      schema: { type: array, maxItems: 20, items: { $ref: '#/components/schemas/Id' } }
     IdempotencyKey:
       name: Idempotency-Key
       in: header
@@ -1429,7 +1431,6 @@ components:
     NewsStatus:
       type: string
       enum: [draft, scheduled, published]
-    NewsIds: { type: array, maxItems: 20, items: { $ref: '#/components/schemas/Id' } }
     NewsImage:
       type: object
       additionalProperties: false
