@@ -32,7 +32,7 @@ export function readVideo(file: File): Promise<PickedVideo> {
   const pickedFile = readDocument(file);
   return new Promise((resolve, reject) => {
     const video = createElement('video', {
-      preload: 'metadata',
+      preload: 'metadata' as const,
       src: pickedFile.uri,
       onloadedmetadata: () =>
         resolve({ ...pickedFile, type: 'video', durationSeconds: Math.floor(video.duration) }),
