@@ -12,5 +12,6 @@ func (a *App) wireFeatures() error {
 	}
 	a.wireNews()
 	a.wireBoard()
+	a.wireDigest()
 	return nil
 }

@@ -5,7 +5,6 @@ import (
 	"log/slog"
 
 	"belfry/server/internal/account"
-	"belfry/server/internal/api"
 	"belfry/server/internal/audit"
 	"belfry/server/internal/board"
 	"belfry/server/internal/clock"
@@ -26,8 +25,6 @@ import (
 // after the request has passed the contract's checks of token, role and content. It returns an
 // apperror.Error to refuse the request.
 type Handlers struct {
-	api.StrictServerInterface
-
 	Config       config.Config
 	Municipality *config.Municipality
 	Catalog      *i18n.Catalog
