@@ -8,19 +8,37 @@ const socketDirectories = ['/var/run/postgresql', '/tmp'];
 defaults.host = socketDirectories.find(existsSync);
 defaults.user = userInfo().username;
 
+async function withConnection<Result>(
+  databaseUrl: string,
+  action: (client: Client) => Promise<Result>,
+): Promise<Result> {
+  const client = new Client({ connectionString: databaseUrl });
+  await client.connect();
+  return action(client).finally(() => client.end());
+}
+
 /** Runs one statement on a connection of its own and returns the rows. */
-export async function runSql<Row extends QueryResultRow>(
+export function runSql<Row extends QueryResultRow>(
   databaseUrl: string,
   statement: string,
   parameters: unknown[] = [],
 ): Promise<Row[]> {
-  const client = new Client({ connectionString: databaseUrl });
-  await client.connect();
-  try {
-    return (await client.query<Row>(statement, parameters)).rows;
-  } finally {
-    await client.end();
-  }
+  return withConnection(
+    databaseUrl,
+    async client => (await client.query<Row>(statement, parameters)).rows,
+  );
+}
+
+/** Runs `action` while no other process holds the lock `name`. The lock ends with the connection. */
+export function withAdvisoryLock(
+  databaseUrl: string,
+  name: string,
+  action: () => Promise<void>,
+): Promise<void> {
+  return withConnection(databaseUrl, async client => {
+    await client.query('SELECT pg_advisory_lock(hashtext($1))', [name]);
+    await action();
+  });
 }
 
 export function getDatabaseName(databaseUrl: string): string {
@@ -45,6 +63,10 @@ export async function listDatabaseNames(databaseUrl: string): Promise<string[]> 
     'SELECT datname FROM pg_database',
   );
   return rows.map(row => row.datname);
+}
+
+export async function databaseExists(databaseUrl: string): Promise<boolean> {
+  return (await listDatabaseNames(databaseUrl)).includes(getDatabaseName(databaseUrl));
 }
 
 export async function createDatabase(

@@ -15,21 +15,31 @@ export interface ServerEnvironment extends NodeJS.Dict<string> {
   MEDIA_DIRECTORY: string;
 }
 
-const binaryPath = join(localDirectory, 'bin', 'belfry');
+export const serverBinaryPath = join(localDirectory, 'bin', 'belfry');
 const sharedSettings = parseEnv(readFileSync(join(projectDirectory, 'dev/server.env'), 'utf8'));
 
+/** Without a VCS stamp, the binary changes only when the server's source does. */
 export function buildServer(): Promise<void> {
-  return runProgram(['go', '-C', 'server', 'build', '-o', binaryPath, './cmd/belfry']);
+  return runProgram([
+    'go',
+    '-C',
+    'server',
+    'build',
+    '-buildvcs=false',
+    '-o',
+    serverBinaryPath,
+    './cmd/belfry',
+  ]);
 }
 
 /** Runs a command of the server binary, such as `migrate`, to its end. */
 export function runServerCommand(databaseUrl: string, commandArguments: string[]): Promise<void> {
-  return runProgram([binaryPath, ...commandArguments], { DATABASE_URL: databaseUrl });
+  return runProgram([serverBinaryPath, ...commandArguments], { DATABASE_URL: databaseUrl });
 }
 
 export function startServer(environment: ServerEnvironment, logPath: string): Promise<Service> {
   return startService({
-    command: [binaryPath, 'serve'],
+    command: [serverBinaryPath, 'serve'],
     environment: { ...sharedSettings, ...environment },
     logPath,
     isReady: () =>

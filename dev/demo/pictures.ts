@@ -22,10 +22,20 @@ export const pictureDescriptions = {
 
 export type PictureName = keyof typeof pictureDescriptions;
 
-export async function renderPicture(name: PictureName, width = 1200): Promise<File> {
+async function rasterizePicture(name: PictureName, width: number): Promise<File> {
   const jpeg = await sharp(join(__dirname, 'illustrations', `${name}.svg`))
     .resize(width)
     .jpeg({ quality: 90 })
     .toBuffer();
   return new File([new Uint8Array(jpeg)], `${name}.jpg`, { type: 'image/jpeg' });
+}
+
+const renderedPictures = new Map<string, Promise<File>>();
+
+/** Returns a JPEG. The demo uses each picture several times, so it is rendered once. */
+export function renderPicture(name: PictureName, width = 960): Promise<File> {
+  const key = `${name}@${width}`;
+  const picture = renderedPictures.get(key) ?? rasterizePicture(name, width);
+  renderedPictures.set(key, picture);
+  return picture;
 }

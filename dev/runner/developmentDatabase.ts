@@ -3,9 +3,9 @@ import { mkdir } from 'node:fs/promises';
 
 import {
   createDatabase,
+  databaseExists,
   dropDatabase,
   getDatabaseName,
-  listDatabaseNames,
   runSql,
 } from '../backend/postgres';
 import type { ServerEnvironment } from '../backend/server';
@@ -23,7 +23,7 @@ async function getDatabaseState({
   DATABASE_URL,
   MEDIA_DIRECTORY,
 }: DatabaseLocation): Promise<DatabaseState> {
-  if (!(await listDatabaseNames(DATABASE_URL)).includes(getDatabaseName(DATABASE_URL))) {
+  if (!(await databaseExists(DATABASE_URL))) {
     return 'missing';
   }
   const tables = await runSql<{ relname: string }>(

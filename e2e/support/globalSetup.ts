@@ -12,6 +12,7 @@ import {
   replaceDatabaseName,
 } from '../../dev/backend/postgres';
 import { buildServer, runServerCommand } from '../../dev/backend/server';
+import { computeDemoVersion } from './demoTemplate';
 import {
   createUniqueName,
   getDatabasePrefix,
@@ -52,6 +53,7 @@ export default async function setUpRun(): Promise<() => Promise<void>> {
   const [previewServer] = await Promise.all([serveProductionPreview(), buildServer()]);
   const { port } = previewServer.httpServer.address() as AddressInfo;
   process.env.E2E_PREVIEW_URL = `http://${loopbackHost}:${port}`;
+  process.env.E2E_DEMO_VERSION = computeDemoVersion();
   await createEmptyTemplate();
 
   return async () => {

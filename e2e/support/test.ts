@@ -3,7 +3,7 @@ import { test as base } from 'playwright/test';
 
 import { dropDatabase } from '../../dev/backend/postgres';
 import { App } from './App';
-import { getDemoTemplate } from './demoTemplate';
+import { cloneDemo } from './demoTemplate';
 import { cloneStorage, startTestBackend, type TestBackend } from './testBackend';
 import { TestData } from './TestData';
 import { createUniqueName, getStorage } from './testRun';
@@ -24,7 +24,7 @@ interface Fixtures {
   secondApp: App;
 }
 
-/** Covers the seed, which the first test of a worker that uses the demo waits for. */
+/** Covers the seed, which the first test that uses the demo waits for. */
 const backendTimeoutMs = 180_000;
 
 export const test = base.extend<AppOptions & Fixtures>({
@@ -33,11 +33,12 @@ export const test = base.extend<AppOptions & Fixtures>({
 
   backend: [
     async ({ content }, use, testInfo): Promise<void> => {
-      const template =
-        content === 'demo' ? await getDemoTemplate(testInfo.parallelIndex) : getStorage('empty');
       const storage = getStorage(createUniqueName());
-      await cloneStorage(template, storage);
-      const backend = await startTestBackend(storage, testInfo.outputPath('server.log'));
+      const logPath = testInfo.outputPath('server.log');
+      await (content === 'demo'
+        ? cloneDemo(storage, logPath)
+        : cloneStorage(getStorage('empty'), storage));
+      const backend = await startTestBackend(storage, logPath);
       await use(backend);
       await backend.stop();
       await dropDatabase(storage.databaseUrl);

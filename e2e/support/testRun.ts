@@ -14,7 +14,9 @@ export interface Storage {
 export const postgresUrl = process.env.TEST_DATABASE_URL ?? 'postgres:///postgres';
 
 /** Reads a value that the global setup hands to the workers. */
-export function getRunVariable(name: 'E2E_RUN_ID' | 'E2E_PREVIEW_URL'): string {
+export function getRunVariable(
+  name: 'E2E_RUN_ID' | 'E2E_PREVIEW_URL' | 'E2E_DEMO_VERSION',
+): string {
   const value = process.env[name];
   if (!value) {
     throw new Error(`${name} is not set; the global setup has not run`);

@@ -15,9 +15,9 @@ const bridgeOpeningDay = findWeekday('Friday', 2);
 /** The news of the last seven days, newest first. */
 export const currentNews: DemoNews[] = [
   {
-    title: `Storm warning until ${formatWeekday(stormDay)} evening`,
+    title: `Storm warning until ${formatWeekday(stormDay)}`,
     paragraphs: [
-      'Gusts of up to 100 km/h are expected. Please stay out of the woods.',
+      'Gusts of up to 100 km/h are expected. Please stay out of the woods and away from the river until the warning ends.',
       '- Bring in bins, garden furniture and trampolines.\n- Do not park under trees.\n- Look in on neighbours who live alone.',
       'In an emergency, call 112. Report fallen branches that endanger nobody to the works yard on 0555 0160.',
     ],
@@ -36,7 +36,7 @@ export const currentNews: DemoNews[] = [
     pictures: ['roadworks', 'bus'],
     documents: [diversionNotice],
     villageIds: ['ammerbrook', 'millfield'],
-    publishAt: getTimeHoursAgo(3),
+    publishAt: getTime(-1, '16:10'),
     pinned: true,
     pinnedUntil: getTime(bridgeOpeningDay, '16:00'),
   },

@@ -1,5 +1,6 @@
 import { backdatePost } from '../../backend/backdatePost';
 import { runSql } from '../../backend/postgres';
+import { waitUntil } from '../../backend/waitUntil';
 import type { DemoContext } from '../DemoContext';
 import { renderPicture } from '../pictures';
 import { renderVideo } from '../renderVideo';
@@ -62,4 +63,8 @@ export async function seedPosts(context: DemoContext): Promise<void> {
     await changeStatuses(context, id, post);
     await moderatePost(context, id, post);
   }
+  await waitUntil('the video to be transcoded', async () => {
+    const { data } = await context.accounts.resident.api.listPosts();
+    return data.items.every(post => !post.media?.processing);
+  });
 }
