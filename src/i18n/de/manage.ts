@@ -1,0 +1,33 @@
+import type { manage as english } from '../en/manage';
+
+export const manage: typeof english = {
+  writeNews: 'Nachricht schreiben',
+  stale: 'Geladen {{time}}. Änderungen brauchen eine Verbindung.',
+  home: {
+    offline: 'Was ansteht, erscheint mit der nächsten Verbindung. Schreiben können Sie schon jetzt.',
+    newReports_one: 'Neue Meldung',
+    newReports_other: 'Neue Meldungen',
+    flaggedPosts_one: 'Beitrag zu prüfen',
+    flaggedPosts_other: 'Beiträge zu prüfen',
+    scheduled: 'Geplant',
+    draftCount_one: '{{count}} Entwurf',
+    draftCount_other: '{{count}} Entwürfe',
+    scheduledCount: '{{count}} geplant',
+    noUnpublishedNews: 'Keine Entwürfe, nichts geplant',
+    noNewReports: 'Keine neuen Meldungen',
+    waitedMinutes: 'Die älteste wartet seit weniger als einer Stunde',
+    waitedHours_one: 'Die älteste wartet seit {{count}} Stunde',
+    waitedHours_other: 'Die älteste wartet seit {{count}} Stunden',
+    waitedDays_one: 'Die älteste wartet seit {{count}} Tag',
+    waitedDays_other: 'Die älteste wartet seit {{count}} Tagen',
+    toReview: '{{count}} zu prüfen',
+    nothingToReview: 'Nichts zu prüfen',
+    people: 'Rollen und gesperrte Konten',
+    log: 'Wer was wann getan hat',
+  },
+  news: { title: 'Nachrichten' },
+  reports: { title: 'Meldungen' },
+  flagged: { title: 'Beanstandet' },
+  people: { title: 'Personen' },
+  log: { title: 'Protokoll' },
+};

@@ -1,0 +1,61 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { ScreenContent } from '../../components/ScreenContent';
+import { TabHeader } from '../../components/TabHeader';
+import { useContainer } from '../../hooks/useContainer';
+import { useTime } from '../../hooks/useTime';
+import { spacing, useTheme } from '../../theme';
+import { ManageMenu } from './home/ManageMenu';
+import { SummaryOverview } from './home/SummaryOverview';
+
+export function ManageScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const { now, timeZone, formatDate } = useTime();
+  const { summary, refresh } = useStore(useContainer().manage.summary);
+  const [isPulled, setIsPulled] = useState(false);
+  useFocusEffect(useCallback(() => void refresh(), [refresh]));
+
+  function refreshOnPull(): void {
+    setIsPulled(true);
+    void refresh().finally(() => setIsPulled(false));
+  }
+
+  return (
+    <Screen testID="manage">
+      <TabHeader
+        title={t('common.tabs.manage')}
+        subtitle={formatDate(timeZone.toWallClock(now).date, 'weekdayAndDate')}
+      />
+      <ScreenContent
+        contentContainerStyle={styles.content}
+        refreshControl={
+          <RefreshControl
+            refreshing={isPulled}
+            onRefresh={refreshOnPull}
+            tintColor={colors.textMuted}
+          />
+        }
+      >
+        <SummaryOverview />
+        <Button
+          icon="pencil-plus-outline"
+          label={t('manage.writeNews')}
+          onPress={() => navigation.navigate('NewsEditor')}
+        />
+        <ManageMenu summary={summary} />
+      </ScreenContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.md, paddingBottom: spacing.lg },
+});
