@@ -2,18 +2,21 @@ import type { PlatformAdapters } from './platform/PlatformAdapters';
 import { createBoard, type Board } from './stores/board/createBoard';
 import { createCore, type Core, type CoreOptions } from './stores/createCore';
 import { createRuntime, type Runtime } from './stores/createRuntime';
+import { createManage, type Manage } from './stores/manage/createManage';
 import { createNews, type News } from './stores/news/createNews';
 
 /** Every store and service of the app. Screens and background tasks share one container. */
 export interface Container extends Core, Runtime {
   news: News;
   board: Board;
+  manage: Manage;
 }
 
 export function createContainer(adapters: PlatformAdapters, options: CoreOptions): Container {
   const core = createCore(adapters, options);
   const news = createNews(core);
   const board = createBoard(core);
+  const manage = createManage(core);
 
-  return { ...core, ...createRuntime(core), news, board };
+  return { ...core, ...createRuntime(core), news, board, manage };
 }

@@ -2,6 +2,7 @@ export { auth } from './auth';
 export { board } from './board';
 export { common } from './common';
 export { dates } from './dates';
+export { manage } from './manage';
 export { map } from './map';
 export { news } from './news';
 export { post } from './post';
