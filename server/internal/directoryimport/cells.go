@@ -42,8 +42,11 @@ func getCellText(cell spreadsheet.Cell, field Field) string {
 	switch {
 	case field == FieldLatitude || field == FieldLongitude:
 		return cmp.Or(cell.Number, cell.Text)
-	case (field == FieldEventStart || field == FieldEventEnd) && !cell.Time.IsZero():
-		return formatCellTime(cell.Time.Round(time.Minute))
+	case field == FieldEventStart || field == FieldEventEnd:
+		if value, isDate := cell.GetTime(); isDate {
+			return formatCellTime(value.Round(time.Minute))
+		}
+		return cell.Text
 	default:
 		return cell.Text
 	}

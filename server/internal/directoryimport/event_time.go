@@ -19,11 +19,6 @@ var (
 	errAmbiguousDate  = errors.New("the day and the month can be swapped")
 
 	zonedLayouts = []string{time.RFC3339, "2006-01-02 15:04:05Z07:00", "2006-01-02T15:04Z07:00", "2006-01-02T15:04:05Z0700"}
-	dateLayouts  = []string{
-		"2006-1-2", "2006/1/2", "20060102", "2.1.2006", "2. 1. 2006", "2.1.06",
-		"2/1/2006", "1/2/2006", "2/1/06", "1/2/06", "2-1-2006", "1-2-2006", "2-Jan-2006", "2-Jan-06",
-		"2 Jan 2006", "2 January 2006", "2. Jan 2006", "2. January 2006", "Jan 2 2006", "January 2 2006",
-	}
 	clockLayouts = []string{"15:04", "15:04:05", "15.04", "15", "3:04pm", "3:04:05pm", "3pm"}
 
 	clockPattern   = regexp.MustCompile(`(?:^|\s|\dt)(\d{1,2}(?::\d\d){1,2}(?: ?[ap]m| ?uhr)?|\d{1,2}(?:\.\d\d)? ?(?:[ap]m|uhr))(?:\s|$)`)
@@ -40,7 +35,7 @@ type eventTime struct {
 
 // parseEventTime reads a date, a time of day or both in zone. A time of day alone is on defaultDay,
 // and is refused if that is zero.
-func parseEventTime(text string, defaultDay time.Time, zone *time.Location) (eventTime, error) {
+func parseEventTime(text string, defaultDay time.Time, dateLayouts []string, zone *time.Location) (eventTime, error) {
 	for _, layout := range zonedLayouts {
 		if instant, err := time.Parse(layout, text); err == nil && isSupportedYear(instant) {
 			// Open data portals export a date as midnight UTC.

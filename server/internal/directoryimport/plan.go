@@ -41,10 +41,7 @@ func (s *Service) planImport(db *gorm.DB, request Request, table spreadsheet.Tab
 	planner := importPlanner{service: s, request: request, stored: stored, rowNumbers: map[Key]int{}}
 	planner.report.Columns = matchColumns(table, request.Fields)
 	// Every row is read first, because planning one needs the keys of the whole file.
-	readers := make([]*rowReader, len(table.Rows))
-	for index, row := range table.Rows {
-		readers[index] = planner.readRow(row, table.Header)
-	}
+	readers := planner.readRows(table)
 	for index, reader := range readers {
 		row := importfile.Row{Number: table.Rows[index].Number, Label: reader.entry.Name, Outcome: importfile.Skipped, Notes: reader.notes}
 		if !reader.isSkipped {
@@ -55,17 +52,34 @@ func (s *Service) planImport(db *gorm.DB, request Request, table spreadsheet.Tab
 	return planner.importPlan, nil
 }
 
-func (p *importPlanner) readRow(row, header spreadsheet.Row) *rowReader {
-	reader := &rowReader{
-		texts:      readTexts(row, p.report.Columns),
-		maxLengths: p.request.MaxLengths,
-		zone:       p.service.zone,
-		localizer:  p.request.Localizer,
+func (p *importPlanner) readRows(table spreadsheet.Table) []*rowReader {
+	texts := make([]map[Field]string, len(table.Rows))
+	for index, row := range table.Rows {
+		texts[index] = readTexts(row, p.report.Columns)
 	}
-	if slices.Equal(row.Cells, header.Cells) {
-		reader.skip("repeated_header", nil)
+	dateLayouts := chooseDateLayouts(texts)
+	readers := make([]*rowReader, len(table.Rows))
+	for index, row := range table.Rows {
+		reader := &rowReader{
+			texts:       texts[index],
+			maxLengths:  p.request.MaxLengths,
+			dateLayouts: dateLayouts,
+			zone:        p.service.zone,
+			localizer:   p.request.Localizer,
+			isLastRow:   index == len(table.Rows)-1,
+		}
+		if slices.Equal(row.Cells, table.Header.Cells) {
+			reader.skip("repeated_header", nil)
+		}
+		reader.readEntry()
+		p.checkEntry(reader, row.Number)
+		readers[index] = reader
 	}
-	reader.readEntry()
+	return readers
+}
+
+// checkEntry applies the rules that depend on the stored directory or on the earlier rows.
+func (p *importPlanner) checkEntry(reader *rowReader, rowNumber int) {
 	reader.entry.CategoryID = p.findCategory(reader)
 	reader.entry.ExpiresAt = reader.entry.Event.GetExpiry(p.service.zone)
 	if expiry := reader.entry.ExpiresAt; expiry != nil && !expiry.After(p.service.now()) {
@@ -79,9 +93,8 @@ func (p *importPlanner) readRow(row, header spreadsheet.Row) *rowReader {
 		reader.skip("several_matches", nil)
 	}
 	if !reader.isSkipped {
-		p.rowNumbers[key] = row.Number
+		p.rowNumbers[key] = rowNumber
 	}
-	return reader
 }
 
 func (p *importPlanner) findCategory(reader *rowReader) uuid.UUID {

@@ -2,6 +2,7 @@ package directoryimport
 
 import (
 	"errors"
+	"slices"
 	"strings"
 	"time"
 	"unicode/utf8"
@@ -17,13 +18,17 @@ const (
 	maxLongitude = 180
 )
 
+var totalLabels = []string{"total", "sum", "summe", "gesamt", "insgesamt"}
+
 // rowReader turns the texts of one row into an entry. A value that cannot be read is left out with
 // a note; a row without a usable name or event time is skipped.
 type rowReader struct {
-	texts      map[Field]string
-	maxLengths map[Field]int
-	zone       *time.Location
-	localizer  i18n.Localizer
+	texts       map[Field]string
+	maxLengths  map[Field]int
+	dateLayouts []string
+	zone        *time.Location
+	localizer   i18n.Localizer
+	isLastRow   bool
 
 	entry     directory.Entry
 	notes     []string
@@ -44,9 +49,12 @@ func (r *rowReader) readEntry() {
 
 func (r *rowReader) readName() {
 	r.entry.Name = strings.Join(strings.Fields(r.texts[FieldName]), " ")
-	if r.entry.Name == "" {
+	switch label := normalizeLabel(r.entry.Name); {
+	case label == "":
 		r.skip("no_name", nil)
-	} else if utf8.RuneCountInString(r.entry.Name) > r.maxLengths[FieldName] {
+	case r.isLastRow && slices.Contains(totalLabels, label):
+		r.skip("total", nil)
+	case utf8.RuneCountInString(r.entry.Name) > r.maxLengths[FieldName]:
 		r.skip("name_too_long", apperror.Arguments{"Limit": r.maxLengths[FieldName]})
 	}
 }
@@ -120,7 +128,7 @@ func (r *rowReader) readEventTime(field Field, defaultDay time.Time) *eventTime 
 	if r.texts[field] == "" {
 		return nil
 	}
-	parsed, err := parseEventTime(r.texts[field], defaultDay, r.zone)
+	parsed, err := parseEventTime(r.texts[field], defaultDay, r.dateLayouts, r.zone)
 	switch {
 	case err == nil:
 		return &parsed

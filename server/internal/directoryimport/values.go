@@ -13,7 +13,7 @@ const degreesExpression = `([+-]?\d{1,3}[.,]\d+)°?`
 
 var (
 	coordinatesPattern = regexp.MustCompile(`^[(\[]?` + degreesExpression + `\s*[,;/ ]\s*` + degreesExpression + `[)\]]?$`)
-	degreesPattern     = regexp.MustCompile(`^[+-]?\d{1,3}(?:[.,]\d+)?$`)
+	degreesPattern     = regexp.MustCompile(`^[+-]?\d{1,3}(?:[.,]\d+)?(?:[eE][+-]?\d+)?$`)
 	bareHostPattern    = regexp.MustCompile(`^[\pL\d-]+(?:\.[\pL\d-]+)*\.\pL{2,}(?:[/?#]|$)`)
 	// The apostrophe is how a spreadsheet user keeps a leading zero.
 	phonePrefixPattern = regexp.MustCompile(`(?i)^(?:'|tel(?:efon)?\.?:?|phone:?)\s*`)

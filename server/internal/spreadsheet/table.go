@@ -4,10 +4,6 @@ package spreadsheet
 import (
 	"bytes"
 	"slices"
-	"strings"
-	"time"
-
-	"golang.org/x/text/unicode/norm"
 
 	"belfry/server/internal/apperror"
 	"belfry/server/internal/importfile"
@@ -31,16 +27,6 @@ var (
 	ErrTooManyColumns = apperror.New(apperror.Invalid, "too_many_columns").
 				WithArguments(apperror.Arguments{"Limit": maxColumns})
 )
-
-// Cell is one value of a table.
-type Cell struct {
-	// Text is what a spreadsheet program shows, trimmed.
-	Text string
-	// Number is the unrounded value of an .xlsx number that Text shows with a format, or "".
-	Number string
-	// Time is Number read as a date and time of day, with the zone UTC standing for "no zone".
-	Time time.Time
-}
 
 // Row is a row with at least one non-empty cell.
 type Row struct {
@@ -100,13 +86,4 @@ func appendRow(rows []Row, number int, cells []Cell) ([]Row, error) {
 		cells = slices.Clone(cells[:maxColumns])
 	}
 	return append(rows, Row{Number: number, Cells: cells}), nil
-}
-
-func isFilled(cell Cell) bool {
-	return cell.Text != ""
-}
-
-// normalizeText composes accents, so that a name saved on macOS equals the same name from Windows.
-func normalizeText(text string) string {
-	return norm.NFC.String(strings.TrimSpace(strings.ReplaceAll(text, "\x00", "")))
 }

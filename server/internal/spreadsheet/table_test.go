@@ -59,6 +59,7 @@ func TestReadTable_ReadsCSVAsSpreadsheetsSaveIt(t *testing.T) {
 		"padded cells":         "Name , Phone\n \"Sun, Ltd\", 123 \n",
 		"separator line":       "sep=;\nName;Phone\nSun, Ltd;123\n",
 		"title and empty rows": "Shops, 2027;\n;\n\nName;Phone\n;\nSun, Ltd;123\n",
+		"control characters":   "Name;Phone\nSun,\x1a Ltd;123\n",
 		"single column":        "Name\nSun, Ltd\n",
 		"unknown headers":      "Shops;;\nWho;What;Where\nSun, Ltd;bread, rolls, cake;here\n",
 	}
@@ -88,9 +89,9 @@ func TestReadTable_ReadsADateCellWhateverItsFormat(t *testing.T) {
 	const dayAndMonth = 16
 	expected := time.Date(2027, 2, 1, 18, 30, 0, 0, time.UTC)
 
-	actual := readFirstRow(t, buildWorkbookWithValue(t, expected, dayAndMonth)).GetCell(0)
+	actual, _ := readFirstRow(t, buildWorkbookWithValue(t, expected, dayAndMonth)).GetCell(0).GetTime()
 
-	assert.Equal(t, expected, actual.Time)
+	assert.Equal(t, expected, actual)
 }
 
 func TestReadTable_ChoosesTheWorksheetWithTheMostKnownHeaders(t *testing.T) {

@@ -88,14 +88,12 @@ func (book workbook) readSheet(sheet string, limit int) ([]Row, error) {
 func (book workbook) buildCells(shown, stored []string) []Cell {
 	cells := make([]Cell, len(shown))
 	for index, text := range shown {
-		cells[index].Text = normalizeText(text)
+		cells[index] = Cell{Text: normalizeText(text), usesEpoch1904: book.usesEpoch1904}
 		if index >= len(stored) || stored[index] == text {
 			continue
 		}
-		if number, err := strconv.ParseFloat(stored[index], 64); err == nil {
+		if _, err := strconv.ParseFloat(stored[index], 64); err == nil {
 			cells[index].Number = stored[index]
-			// A negative number is no date, and leaves Time zero.
-			cells[index].Time, _ = excelize.ExcelDateToTime(number, book.usesEpoch1904)
 		}
 	}
 	return cells

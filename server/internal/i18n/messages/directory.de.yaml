@@ -34,6 +34,7 @@ directory.field.event_start: Termin
 directory.import.no_name: Die Zeile enthält keinen Namen.
 directory.import.name_too_long: Der Name ist länger als {{.Limit}} Zeichen.
 directory.import.repeated_header: Die Zeile wiederholt die Spaltenüberschriften.
+directory.import.total: Die Zeile ist eine Summe, kein Eintrag.
 directory.import.no_category: Die Zeile nennt keine Kategorie. Bitte wählen Sie eine für diese Datei.
 directory.import.unknown_category: Die Kategorie „{{.Value}}“ gibt es nicht. Legen Sie sie zuerst an oder ignorieren Sie diese Spalte.
 directory.import.duplicate: Zeile {{.Row}} hat denselben Namen und dieselbe Kategorie.

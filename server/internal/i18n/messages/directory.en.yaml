@@ -34,6 +34,7 @@ directory.field.event_start: Event date
 directory.import.no_name: The row has no name.
 directory.import.name_too_long: The name is longer than {{.Limit}} characters.
 directory.import.repeated_header: The row repeats the column headings.
+directory.import.total: The row is a total, not an entry.
 directory.import.no_category: The row names no category. Please choose one for this file.
 directory.import.unknown_category: There is no category “{{.Value}}”. Create it first, or ignore this column.
 directory.import.duplicate: Row {{.Row}} has the same name and category.
