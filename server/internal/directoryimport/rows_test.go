@@ -49,6 +49,15 @@ func TestPreview_LetsTheMaintainerCorrectTheColumns(t *testing.T) {
 	assert.Equal(t, expected, actual.Columns)
 }
 
+func TestApply_DropsTheThousandsSeparatorOfAPostalCode(t *testing.T) {
+	t.Parallel()
+	_, maintainer := signInMaintainer(t)
+
+	actual := importEntry(maintainer, "Name;PLZ;Ort\nBakery Sun;91.234;Au\n")
+
+	assert.Equal(t, new("91234 Au"), actual.Address)
+}
+
 func TestApply_KeepsUnreadableHoursAsText(t *testing.T) {
 	t.Parallel()
 	_, maintainer := signInMaintainer(t)

@@ -15,6 +15,8 @@ var (
 	coordinatesPattern = regexp.MustCompile(`^[(\[]?` + degreesExpression + `\s*[,;/ ]\s*` + degreesExpression + `[)\]]?$`)
 	degreesPattern     = regexp.MustCompile(`^[+-]?\d{1,3}(?:[.,]\d+)?(?:[eE][+-]?\d+)?$`)
 	bareHostPattern    = regexp.MustCompile(`^[\pL\d-]+(?:\.[\pL\d-]+)*\.\pL{2,}(?:[/?#]|$)`)
+	// A spreadsheet that takes a postal code for a quantity shows it as "91,234".
+	groupedPostalCodePattern = regexp.MustCompile(`^(\d{1,2})[,.\p{Zs}'](\d{3})$`)
 	// The apostrophe is how a spreadsheet user keeps a leading zero.
 	phonePrefixPattern = regexp.MustCompile(`(?i)^(?:'|tel(?:efon)?\.?:?|phone:?)\s*`)
 )
@@ -54,5 +56,6 @@ func parseDegrees(text string, limit float64) (float64, bool) {
 
 // joinAddress returns "Street 1, 12345 Town", leaving out what is empty.
 func joinAddress(street, postalCode, city string) string {
+	postalCode = groupedPostalCodePattern.ReplaceAllString(postalCode, "$1$2")
 	return strings.Trim(street+", "+strings.TrimSpace(postalCode+" "+city), ", ")
 }
