@@ -26,15 +26,16 @@ const (
 	sectionLatest
 )
 
+// Without IS NOT NULL, a generic plan expects many alerts and scans the whole archive for them.
 const (
-	isCurrentAlert = "urgent_until > @now"
+	isCurrentAlert = "urgent_until IS NOT NULL AND urgent_until > @now"
 	isCurrentPin   = "pinned AND coalesce(pinned_until, 'infinity') > @now"
 )
 
 var sectionConditions = map[section]string{
 	sectionAlerts: isCurrentAlert,
-	sectionPinned: isCurrentPin + " AND (" + isCurrentAlert + ") IS NOT TRUE",
-	sectionLatest: "NOT (" + isCurrentPin + ") AND (" + isCurrentAlert + ") IS NOT TRUE",
+	sectionPinned: isCurrentPin + " AND NOT (" + isCurrentAlert + ")",
+	sectionLatest: "NOT (" + isCurrentPin + ") AND NOT (" + isCurrentAlert + ")",
 }
 
 // Filter restricts the public list. Its zero value selects everything.
