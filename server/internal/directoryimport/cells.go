@@ -39,10 +39,10 @@ func readTexts(row spreadsheet.Row, columns []Column) map[Field]string {
 
 // getCellText bypasses the display format where it would round a coordinate or obscure a date.
 func getCellText(cell spreadsheet.Cell, field Field) string {
-	switch {
-	case field == FieldLatitude || field == FieldLongitude:
+	switch field {
+	case FieldLatitude, FieldLongitude:
 		return cmp.Or(cell.Number, cell.Text)
-	case field == FieldEventStart || field == FieldEventEnd:
+	case FieldEventStart, FieldEventEnd:
 		if value, isDate := cell.GetTime(); isDate {
 			return formatCellTime(value.Round(time.Minute))
 		}
