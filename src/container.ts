@@ -2,6 +2,8 @@ import type { PlatformAdapters } from './platform/PlatformAdapters';
 import { createBoard, type Board } from './stores/board/createBoard';
 import { createCore, type Core, type CoreOptions } from './stores/createCore';
 import { createRuntime, type Runtime } from './stores/createRuntime';
+import { createDirectory, type Directory } from './stores/directory/createDirectory';
+import { createWaste, type Waste } from './stores/directory/createWaste';
 import { createManage, type Manage } from './stores/manage/createManage';
 import { createNews, type News } from './stores/news/createNews';
 
@@ -9,6 +11,8 @@ import { createNews, type News } from './stores/news/createNews';
 export interface Container extends Core, Runtime {
   news: News;
   board: Board;
+  directory: Directory;
+  waste: Waste;
   manage: Manage;
 }
 
@@ -16,7 +20,9 @@ export function createContainer(adapters: PlatformAdapters, options: CoreOptions
   const core = createCore(adapters, options);
   const news = createNews(core);
   const board = createBoard(core);
+  const directory = createDirectory(core);
+  const waste = createWaste(core);
   const manage = createManage(core);
 
-  return { ...core, ...createRuntime(core), news, board, manage };
+  return { ...core, ...createRuntime(core), news, board, directory, waste, manage };
 }

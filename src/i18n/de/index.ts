@@ -7,3 +7,4 @@ export { map } from './map';
 export { news } from './news';
 export { post } from './post';
 export { status } from './status';
+export { waste } from './waste';
