@@ -1,0 +1,9 @@
+import { useStore } from 'zustand';
+
+import { selectWasteReminderTime } from '../stores/notifications/createPreferenceStore';
+import { useContainer } from './useContainer';
+
+/** `HH:MM` on the evening before a collection, or undefined while reminders are off. */
+export function useWasteReminderTime(): string | undefined {
+  return useStore(useContainer().notifications.preferences, selectWasteReminderTime);
+}

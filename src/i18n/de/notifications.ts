@@ -1,0 +1,39 @@
+import type { notifications as english } from '../en/notifications';
+
+export const notifications: typeof english = {
+  title: 'Mitteilungen',
+  unread: 'Neu',
+  markAllRead: 'Alle gelesen',
+  offline: 'Neue Mitteilungen kommen an, sobald Sie wieder verbunden sind.',
+  summary: '{{count}} neue Mitteilungen',
+  empty: {
+    title: 'Nichts Neues',
+    message: 'Hier erscheinen Nachrichten aus dem Rathaus und Antworten auf Ihre Meldungen.',
+    action: 'Themen wählen',
+  },
+  offer: {
+    title: 'Nichts mehr verpassen',
+    message: 'Erhalten Sie Mitteilungen zu Nachrichten, Warnungen und am Abend vor der Müllabfuhr.',
+    accept: 'Einschalten',
+    dismiss: 'Nicht jetzt',
+    enabled: 'Mitteilungen sind eingeschaltet. Themen wählen Sie im Profil.',
+    declined: 'Sie können Mitteilungen später im Profil einschalten.',
+  },
+  denied: {
+    title: 'Mitteilungen sind ausgeschaltet',
+    message:
+      'Ihr Telefon erlaubt Belfry keine Mitteilungen. Erlauben Sie sie in den Einstellungen, um Warnungen und Erinnerungen zu erhalten.',
+    action: 'Einstellungen öffnen',
+  },
+  channels: {
+    news: 'Nachrichten',
+    alerts: 'Warnungen',
+    waste: 'Abfuhrtermine',
+    replies: 'Antworten auf meine Beiträge',
+    editors: 'Aufgaben der Redaktion',
+  },
+  wasteReminder: {
+    title: 'Morgen: {{types}}',
+    body: 'Abfuhr in {{village}}. Bitte heute Abend bereitstellen.',
+  },
+};

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { NotificationsDeniedNotice } from '../../components/NotificationsDeniedNotice';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { Screen } from '../../components/Screen';
+import { ScreenContent } from '../../components/ScreenContent';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SectionTitle } from '../../components/SectionTitle';
+import { TextButton } from '../../components/TextButton';
+import { useContainer } from '../../hooks/useContainer';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { selectUnreadCount } from '../../stores/notifications/createInboxStore';
+import { NotificationCard } from './NotificationCard';
+import { NotificationsEmptyState } from './NotificationsEmptyState';
+
+export function NotificationsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { inbox } = useContainer().notifications;
+  const { entries, markAllRead } = useStore(inbox);
+  const unreadCount = useStore(inbox, selectUnreadCount);
+
+  return (
+    <Screen testID="notifications">
+      <ScreenHeader title={t('notifications.title')} />
+      <ScreenContent>
+        {!isOnline && <OfflineBanner message={t('notifications.offline')} />}
+        <NotificationsDeniedNotice />
+        {entries.length === 0 && <NotificationsEmptyState />}
+        {unreadCount > 0 && (
+          <SectionTitle
+            title={t('common.newCount', { count: unreadCount })}
+            trailing={
+              <TextButton
+                icon="check-all"
+                label={t('notifications.markAllRead')}
+                onPress={markAllRead}
+              />
+            }
+          />
+        )}
+        {entries.map(entry => (
+          <NotificationCard key={entry.id} entry={entry} />
+        ))}
+      </ScreenContent>
+    </Screen>
+  );
+}
