@@ -1,4 +1,5 @@
 import type { PlatformAdapters } from './platform/PlatformAdapters';
+import type { PushGateway } from './services/push/PushGateway';
 import { createBoard, type Board } from './stores/board/createBoard';
 import { createCore, type Core, type CoreOptions } from './stores/createCore';
 import { createRuntime, type Runtime } from './stores/createRuntime';
@@ -6,6 +7,15 @@ import { createDirectory, type Directory } from './stores/directory/createDirect
 import { createWaste, type Waste } from './stores/directory/createWaste';
 import { createManage, type Manage } from './stores/manage/createManage';
 import { createNews, type News } from './stores/news/createNews';
+import {
+  createNotifications,
+  type Notifications,
+} from './stores/notifications/createNotifications';
+
+export interface ContainerOptions extends CoreOptions {
+  /** Replaces the gateway that talks to the app's own server. */
+  pushGateway?: PushGateway;
+}
 
 /** Every store and service of the app. Screens and background tasks share one container. */
 export interface Container extends Core, Runtime {
@@ -13,16 +23,18 @@ export interface Container extends Core, Runtime {
   board: Board;
   directory: Directory;
   waste: Waste;
+  notifications: Notifications;
   manage: Manage;
 }
 
-export function createContainer(adapters: PlatformAdapters, options: CoreOptions): Container {
+export function createContainer(adapters: PlatformAdapters, options: ContainerOptions): Container {
   const core = createCore(adapters, options);
   const news = createNews(core);
   const board = createBoard(core);
+  const notifications = createNotifications(core, news, options.pushGateway);
   const directory = createDirectory(core);
   const waste = createWaste(core);
   const manage = createManage(core);
 
-  return { ...core, ...createRuntime(core), news, board, directory, waste, manage };
+  return { ...core, ...createRuntime(core), news, board, notifications, directory, waste, manage };
 }

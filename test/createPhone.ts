@@ -1,4 +1,4 @@
-import { createContainer, type Container } from '../src/container';
+import { createContainer, type Container, type ContainerOptions } from '../src/container';
 import type { User } from '../src/services/api/generated';
 import { buildSession, buildUser } from './builders/account';
 import { buildPage } from './builders/buildPage';
@@ -20,7 +20,7 @@ afterEach(() => {
 });
 
 /** A phone with fake adapters, a settable clock and in-memory servers. */
-export function createPhone() {
+export function createPhone(options: Partial<ContainerOptions> = {}) {
   const adapters = createFakeAdapters();
   const server = createHttpServer();
   const sockets = createSocketServer();
@@ -38,6 +38,7 @@ export function createPhone() {
       retryDelayMs: 0,
       httpAdapter: server.adapter,
       socketTransports: [sockets.Transport],
+      ...options,
     });
   }
 

@@ -7,7 +7,7 @@ import type {
 } from '../../src/platform/Notifier';
 import { selectSchedulable } from '../../src/platform/selectSchedulable';
 import { getStoredPermission, storePermission } from './browserPermissions';
-import { showNotificationBanner } from './showNotificationBanner';
+import { removeNotificationBanner, showNotificationBanner } from './showNotificationBanner';
 import { showSystemDialog } from './showSystemDialog';
 
 // Polling, because setTimeout overflows on delays of more than 24 days.
@@ -53,6 +53,7 @@ export function createBrowserNotifier(): Notifier {
       return getStoredPermission('notifications');
     },
     show: notification => Promise.resolve(showNotification(notification)),
+    dismiss: ids => Promise.resolve(ids.forEach(removeNotificationBanner)),
     replaceScheduled(notifications) {
       scheduled = selectSchedulable(notifications, new Date());
       return Promise.resolve();

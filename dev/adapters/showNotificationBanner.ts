@@ -14,11 +14,18 @@ function getBannerList(): Element {
   );
 }
 
+function getElementId(notificationId: string): string {
+  return `notification-${notificationId}`;
+}
+
+export function removeNotificationBanner(notificationId: string): void {
+  document.getElementById(getElementId(notificationId))?.remove();
+}
+
 export function showNotificationBanner(notification: LocalNotification, onPress: () => void): void {
-  const id = `notification-${notification.id}`;
   const banner = createElement(
     'button',
-    { id, className: 'system-notification' },
+    { id: getElementId(notification.id), className: 'system-notification' },
     createElement('img', { src: iconUrl, alt: '' }),
     createElement('strong', {}, notification.title),
     createElement('span', {}, notification.body),
@@ -28,7 +35,7 @@ export function showNotificationBanner(notification: LocalNotification, onPress:
     onPress();
   });
 
-  document.getElementById(id)?.remove();
+  removeNotificationBanner(notification.id);
   getBannerList().prepend(banner);
   window.setTimeout(() => banner.remove(), BANNER_DURATION_MS);
 }

@@ -3,12 +3,16 @@ import { useEffect } from 'react';
 
 import { useContainer } from '../hooks/useContainer';
 import { features } from './features';
-import { parseDeepLink } from './parseDeepLink';
+import { formatDeepLink, parseDeepLink } from './parseDeepLink';
 import type { RootParamList } from './types';
 
-/** Pushes the screen of each deep link, so the tabs lie beneath it after a cold start too. */
+/**
+ * Pushes the screen of each deep link and of each tapped notification, so the tabs lie beneath it
+ * after a cold start too.
+ */
 export function useDeepLinks(navigation: NavigationContainerRef<RootParamList>): void {
-  const { links } = useContainer().adapters;
+  const { adapters, notifications } = useContainer();
+  const { links } = adapters;
 
   useEffect(() => {
     function openDeepLink(url: string | null): void {
@@ -19,6 +23,10 @@ export function useDeepLinks(navigation: NavigationContainerRef<RootParamList>):
     }
 
     void links.getInitialUrl().then(openDeepLink);
-    return links.subscribe(openDeepLink);
-  }, [links, navigation]);
+    const subscriptions = [
+      links.subscribe(openDeepLink),
+      notifications.onOpen(target => openDeepLink(formatDeepLink(target))),
+    ];
+    return () => subscriptions.forEach(unsubscribe => unsubscribe());
+  }, [links, navigation, notifications]);
 }

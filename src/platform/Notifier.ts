@@ -30,6 +30,8 @@ export interface Notifier {
   requestPermission: () => Promise<NotificationPermission>;
   /** Displays nothing without the permission. */
   show: (notification: LocalNotification) => Promise<void>;
+  /** Removes visible notifications. An unknown id is ignored. */
+  dismiss: (ids: string[]) => Promise<void>;
   /**
    * Replaces all scheduled notifications with the earliest `MAX_SCHEDULED_NOTIFICATIONS` of
    * `notifications` that are still in the future.

@@ -9,6 +9,8 @@ const SESSION_KEY = 'session';
 
 /** The tokens and the user, all undefined while signed out. */
 export interface SessionState extends Partial<Session> {
+  /** Reads the keychain unless that has succeeded before. Rejects while it is locked. */
+  restore: () => Promise<void>;
   setSession: (session: Session) => Promise<void>;
   setUser: (user: User) => Promise<void>;
   /** Forgets the session on this phone and emits `lifecycle.signOut`. */
@@ -25,6 +27,7 @@ export function createSessionStore({
   let isRestored = false;
 
   const store = createStore<SessionState>((set, get) => ({
+    restore: restoreSession,
     async setSession(session) {
       set(session);
       await saveSession();

@@ -14,6 +14,7 @@ export interface FakeNotifier extends Notifier {
   promptCount: number;
   /** One entry for each call of `show` with the permission granted. */
   shown: LocalNotification[];
+  dismissedIds: string[];
   /** The latest argument of `replaceScheduled`, unfiltered so that tests need no system clock. */
   scheduled: ScheduledNotification[];
   press: (data: NotificationData) => void;
@@ -27,6 +28,7 @@ export function createFakeNotifier(): FakeNotifier {
     promptAnswer: 'granted',
     promptCount: 0,
     shown: [],
+    dismissedIds: [],
     scheduled: [],
     press: presses.emit,
     subscribeToPress: presses.subscribe,
@@ -42,6 +44,10 @@ export function createFakeNotifier(): FakeNotifier {
       if (notifier.permission === 'granted') {
         notifier.shown.push(notification);
       }
+      return Promise.resolve();
+    },
+    dismiss(ids) {
+      notifier.dismissedIds.push(...ids);
       return Promise.resolve();
     },
     replaceScheduled(notifications) {

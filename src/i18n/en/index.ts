@@ -5,6 +5,7 @@ export { dates } from './dates';
 export { manage } from './manage';
 export { map } from './map';
 export { news } from './news';
+export { notifications } from './notifications';
 export { post } from './post';
 export { status } from './status';
 export { waste } from './waste';

@@ -4,11 +4,13 @@ import { boardRoutes } from './board';
 import { browserRoutes } from './browser';
 import { manageRoutes } from './manage';
 import { newsRoutes } from './news';
+import { notificationRoutes } from './notifications';
 
 export const features: FeatureRoutes[] = [
   newsRoutes,
   boardRoutes,
   manageRoutes,
+  notificationRoutes,
   authRoutes,
   browserRoutes,
 ];

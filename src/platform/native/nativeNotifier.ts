@@ -77,6 +77,9 @@ export function createNativeNotifier(hasPrompted: DeviceFlag): Notifier {
     async show(notification) {
       await notifee.displayNotification(await prepareNotification(notification));
     },
+    async dismiss(ids) {
+      await Promise.all(ids.map(id => notifee.cancelDisplayedNotification(id)));
+    },
     replaceScheduled(notifications) {
       // Interleaved replacements would leave triggers of both.
       const replace = (): Promise<void> => replaceTriggers(notifications);

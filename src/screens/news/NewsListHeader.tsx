@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BannerHeader } from '../../components/BannerHeader';
+import { NotificationBell } from '../../components/NotificationBell';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { SearchField } from '../../components/SearchField';
 import { useMunicipality } from '../../hooks/useMunicipality';
 import { zSearchText } from '../../services/api/generated/zod.gen';
 import { spacing } from '../../theme';
 import { NewsOfflineBanner } from './NewsOfflineBanner';
+import { NotificationOffer } from './NotificationOffer';
 import { VillageFilter } from './VillageFilter';
 
 interface NewsListHeaderProps {
@@ -30,7 +32,11 @@ export function NewsListHeader({
 
   return (
     <View>
-      <BannerHeader title={municipality?.name ?? t('news.title')} subtitle={t('news.subtitle')}>
+      <BannerHeader
+        title={municipality?.name ?? t('news.title')}
+        subtitle={t('news.subtitle')}
+        action={<NotificationBell />}
+      >
         {showsSearch && (
           <SearchField
             label={t('news.search')}
@@ -49,6 +55,7 @@ export function NewsListHeader({
           ) : (
             <NewsOfflineBanner />
           ))}
+        {!isSearching && <NotificationOffer />}
         {!isSearching && <VillageFilter />}
       </View>
     </View>
