@@ -2,6 +2,8 @@ import type { Page } from 'playwright/test';
 
 export interface Transfer {
   url: string;
+  /** Chromium's resource type: `XHR` for the API, `Image` for a shown picture, `Fetch` for a stored one. */
+  type?: string;
   /** The size of the body on the wire: compressed, and zero for a 304. */
   bodyBytes: number;
 }
@@ -9,11 +11,10 @@ export interface Transfer {
 /** Records the responses that cross the network. Playwright's own events report a 304 as a 200. */
 export async function recordTransfers(page: Page, apiUrl: string): Promise<() => Transfer[]> {
   const session = await page.context().newCDPSession(page);
-  const urlsById = new Map<string, string>();
+  const requestsById = new Map<string, Omit<Transfer, 'bodyBytes'>>();
   const sizesById = new Map<string, number>();
 
-  session.on('Network.requestWillBeSent', ({ requestId, request }) =>
-    urlsById.set(requestId, request.url),
+  session.on('Network.requestWillBeSent', ({ requestId, request, type }) => requestsById.set(requestId, { url: request.url, type }),
   );
   session.on('Network.responseReceivedExtraInfo', ({ requestId, statusCode, headers }) =>
     sizesById.set(requestId, statusCode === 200 ? Number(headers['Content-Length']) : 0),
@@ -22,7 +23,7 @@ export async function recordTransfers(page: Page, apiUrl: string): Promise<() =>
 
   return () =>
     [...sizesById]
-      .map(([requestId, bodyBytes]) => ({ url: urlsById.get(requestId) ?? '', bodyBytes }))
+      .map(([requestId, bodyBytes]) => ({ url: '', ...requestsById.get(requestId), bodyBytes }))
       .filter(({ url }) => url.startsWith(apiUrl));
 }
 
