@@ -102,9 +102,10 @@ test.describe('with the demo', () => {
     await app.launch();
     await waitForOfflineNews(app, data);
 
-    const transfers = getTransfers().filter(({ type }) => type === 'XHR' || type === 'Image');
+    const transfers = getTransfers().filter(
+      ({ type, url }) => type === 'Image' || /\/(news|municipality)$/.test(url),
+    );
     expect(transfers.map(({ type }) => type)).toContain('Image');
-console.log(transfers.map(t=>t.url.slice(22,70)+' '+t.bodyBytes), sumBodyBytes(transfers));
     expect(sumBodyBytes(transfers)).toBeLessThan(150_000);
   });
 

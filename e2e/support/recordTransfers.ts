@@ -2,7 +2,7 @@ import type { Page } from 'playwright/test';
 
 export interface Transfer {
   url: string;
-  /** Chromium's resource type: `XHR` for the API, `Image` for a shown picture, `Fetch` for a stored one. */
+  /** Chromium's resource type: `Image` for a picture that is shown. */
   type?: string;
   /** The size of the body on the wire: compressed, and zero for a 304. */
   bodyBytes: number;
@@ -14,7 +14,8 @@ export async function recordTransfers(page: Page, apiUrl: string): Promise<() =>
   const requestsById = new Map<string, Omit<Transfer, 'bodyBytes'>>();
   const sizesById = new Map<string, number>();
 
-  session.on('Network.requestWillBeSent', ({ requestId, request, type }) => requestsById.set(requestId, { url: request.url, type }),
+  session.on('Network.requestWillBeSent', ({ requestId, request, type }) =>
+    requestsById.set(requestId, { url: request.url, type }),
   );
   session.on('Network.responseReceivedExtraInfo', ({ requestId, statusCode, headers }) =>
     sizesById.set(requestId, statusCode === 200 ? Number(headers['Content-Length']) : 0),

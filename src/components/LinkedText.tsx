@@ -58,6 +58,6 @@ const styles = StyleSheet.create({
   block: { flexDirection: 'row', gap: spacing.xs },
   nextItem: { marginTop: -spacing.sm },
   marker: { minWidth: 20, flexShrink: 0 },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
   link: { fontFamily: fonts.bold, textDecorationLine: 'underline' },
 });
