@@ -19,6 +19,7 @@ type exportedReportUpdate struct {
 	api.ReportHistoryEntry
 }
 
+// ExportUserData returns the board's sections of the account export.
 func (e BoardExporter) ExportUserData(ctx context.Context, userID uuid.UUID) (map[string]any, error) {
 	data, err := e.Handlers.Board.GetUserData(ctx, userID)
 	if err != nil {

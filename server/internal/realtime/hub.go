@@ -49,7 +49,7 @@ type Hub struct {
 
 // NewHub returns a hub. Call Run to connect it to the other instances.
 func NewHub(redisClient *redis.Client, settings Settings, logger *slog.Logger) *Hub {
-	lifetime, closeSockets := context.WithCancel(context.Background())
+	lifetime, closeSockets := context.WithCancel(context.Background()) //nolint:gosec // Run calls closeSockets.
 	return &Hub{
 		settings:     settings,
 		registry:     newRegistry(settings.MaxSockets, settings.MaxSocketsPerAddress),

@@ -87,7 +87,8 @@ func (s *session) startReader() (<-chan []byte, func()) {
 	return frames, func() {
 		// Close has no effect on a hijacked connection; an expired deadline ends the read.
 		_ = s.connection.NetConn().SetReadDeadline(time.Now())
-		for range frames { //nolint:revive // Draining unblocks the reader.
+		for range frames {
+			// Draining unblocks the reader.
 		}
 	}
 }
