@@ -11,6 +11,7 @@ import {
   createNotifications,
   type Notifications,
 } from './stores/notifications/createNotifications';
+import { createProfile, type Profile } from './stores/profile/createProfile';
 
 export interface ContainerOptions extends CoreOptions {
   /** Replaces the gateway that talks to the app's own server. */
@@ -24,6 +25,7 @@ export interface Container extends Core, Runtime {
   directory: Directory;
   waste: Waste;
   notifications: Notifications;
+  profile: Profile;
   manage: Manage;
 }
 
@@ -31,10 +33,21 @@ export function createContainer(adapters: PlatformAdapters, options: ContainerOp
   const core = createCore(adapters, options);
   const news = createNews(core);
   const board = createBoard(core);
-  const notifications = createNotifications(core, news, options.pushGateway);
   const directory = createDirectory(core);
   const waste = createWaste(core);
+  const notifications = createNotifications(core, { news, waste }, options.pushGateway);
+  const profile = createProfile(core, board, notifications);
   const manage = createManage(core);
 
-  return { ...core, ...createRuntime(core), news, board, notifications, directory, waste, manage };
+  return {
+    ...core,
+    ...createRuntime(core),
+    news,
+    board,
+    notifications,
+    profile,
+    directory,
+    waste,
+    manage,
+  };
 }

@@ -7,5 +7,6 @@ export { map } from './map';
 export { news } from './news';
 export { notifications } from './notifications';
 export { post } from './post';
+export { profile } from './profile';
 export { status } from './status';
 export { waste } from './waste';

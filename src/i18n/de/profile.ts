@@ -48,7 +48,7 @@ export const profile: typeof english = {
   },
   contact: { title: 'Kontakt', call: 'Anrufen', email: 'E-Mail schreiben', website: 'Website' },
   legal: {
-    rules: 'Pinnwand-Regeln',
+    rules: 'Regeln der Pinnwand',
     privacy: 'Datenschutz',
     imprint: 'Impressum',
     accessibility: 'Barrierefreiheit',

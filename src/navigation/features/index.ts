@@ -5,11 +5,13 @@ import { browserRoutes } from './browser';
 import { manageRoutes } from './manage';
 import { newsRoutes } from './news';
 import { notificationRoutes } from './notifications';
+import { profileRoutes } from './profile';
 
 export const features: FeatureRoutes[] = [
   newsRoutes,
   boardRoutes,
   manageRoutes,
+  profileRoutes,
   notificationRoutes,
   authRoutes,
   browserRoutes,

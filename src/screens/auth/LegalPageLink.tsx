@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { LinkedText } from '../../components/LinkedText';
 import { Sheet } from '../../components/Sheet';
 import { TextButton } from '../../components/TextButton';
-import { useMunicipality } from '../../hooks/useMunicipality';
+import { useLegalPage } from '../../hooks/useLegalPage';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import type { LegalPageId } from '../../services/api/generated';
 
@@ -18,7 +18,7 @@ interface LegalPageLinkProps {
 /** Shows one of the municipality's legal pages in a sheet, without leaving the form. */
 export function LegalPageLink({ pageId, label }: LegalPageLinkProps): ReactElement | null {
   const { t } = useTranslation();
-  const page = useMunicipality()?.legalPages.find(({ id }) => id === pageId);
+  const page = useLegalPage(pageId);
   const openLink = useOpenLink();
   const [isOpen, setIsOpen] = useState(false);
   const closeSheet = (): void => setIsOpen(false);

@@ -23,7 +23,11 @@ export function NotificationOffer(): ReactElement | null {
     return null;
   }
   return (
-    <InvitationCard icon="bell-ring-outline" title={t('notifications.offer.title')} message={t('notifications.offer.message')}>
+    <InvitationCard
+      icon="bell-ring-outline"
+      title={t('notifications.offer.title')}
+      message={t('notifications.offer.message')}
+    >
       <ButtonRow>
         <Button
           isCompact

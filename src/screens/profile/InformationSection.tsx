@@ -34,7 +34,9 @@ export function InformationSection(): ReactElement {
             icon={icon}
             tone="slate"
             title={t(`profile.legal.${id}`)}
-            onPress={() => navigation.navigate('LegalPage', { id, title: t(`profile.legal.${id}`) })}
+            onPress={() =>
+              navigation.navigate('LegalPage', { id, title: t(`profile.legal.${id}`) })
+            }
           />
         ))}
       </ListGroup>

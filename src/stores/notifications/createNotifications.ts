@@ -1,6 +1,7 @@
 import { createPushGateway } from '../../services/push/createPushGateway';
 import type { PushGateway } from '../../services/push/PushGateway';
 import type { Core } from '../createCore';
+import type { Waste } from '../directory/createWaste';
 import type { News } from '../news/createNews';
 import { createInboxStore, type InboxStore } from './createInboxStore';
 import {
@@ -9,6 +10,7 @@ import {
   type PreferenceStore,
 } from './createPreferenceStore';
 import { createPushSync } from './createPushSync';
+import { scheduleWasteReminders } from './scheduleWasteReminders';
 
 export interface Notifications
   extends Pick<PushGateway, 'findDeviceId' | 'onOpen'>, Pick<PreferenceState, 'setTopicEnabled'> {
@@ -20,12 +22,13 @@ export interface Notifications
 
 export function createNotifications(
   core: Core,
-  news: News,
+  { news, waste }: { news: News; waste: Waste },
   gateway: PushGateway = createDefaultGateway(core),
 ): Notifications {
   const preferences = createPreferenceStore(core);
   const inbox = createInboxStore(core);
   const { add, markRead } = inbox.getState();
+  scheduleWasteReminders(core, waste, preferences);
 
   gateway.onReceive(notifications => {
     add(notifications);

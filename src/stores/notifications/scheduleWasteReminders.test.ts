@@ -54,7 +54,10 @@ it('follows the reminder time', async () => {
 });
 
 it('follows the village without a network', async () => {
-  const { notifier, phone } = await launchInMillfield([{}, { villageId: 'ashgrove', type: 'glass' }]);
+  const { notifier, phone } = await launchInMillfield([
+    {},
+    { villageId: 'ashgrove', type: 'glass' },
+  ]);
   phone.setOnline(false);
 
   (await phone.launch()).settings.setState({ villageId: 'ashgrove' });
