@@ -71,3 +71,8 @@ export function countDays(startDate: string, endDate: string): number {
 export function getWeekday(date: string): number {
   return new Date(date).getUTCDay();
 }
+
+/** The Monday of the week of `date`. */
+export function getWeekStart(date: string): string {
+  return addDays(date, -((getWeekday(date) + 6) % 7));
+}

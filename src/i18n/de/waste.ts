@@ -16,8 +16,36 @@ export const waste: typeof english = {
   village: {
     question: 'Wo wohnen Sie?',
     effect:
-      'Sie erhalten die Abfuhrtermine Ihres Ortsteils, und in den Nachrichten entfällt, was nur die anderen Ortsteile betrifft. Sie können das jederzeit ändern.',
+      'Sie erhalten die Abfuhrtermine Ihres Ortsteils, und unter „Aktuelles“ entfällt, was nur die anderen Ortsteile betrifft. Sie können das jederzeit ändern.',
     none: 'Kein bestimmter Ortsteil',
     notCached: 'Die Ortsteile werden geladen, sobald Sie verbunden sind.',
+  },
+  title: 'Abfall',
+  calendar: 'Abfuhrkalender',
+  chooseVillage: 'Wählen Sie Ihren Ortsteil für die Termine',
+  changeVillage: 'Ortsteil ändern, derzeit {{village}}',
+  nextCollection: 'Nächste Abfuhr',
+  dayAndTypes: '{{day}}: {{types}}',
+  inDays: 'In {{count}} Tagen',
+  allDates: 'Alle Termine',
+  places: 'Anlaufstellen',
+  reminder: {
+    title: 'Erinnerung',
+    eveningBefore: 'Am Vorabend',
+    eveningBeforeAt: 'Am Vorabend um {{time}}',
+    tonight: 'Erinnerung heute um {{time}}',
+  },
+  feed: {
+    title: 'In Ihren Kalender',
+    subtitle: 'Alle Termine für {{village}}',
+    open: 'Termine öffnen',
+    openHint: 'Ihr Telefon bietet an, sie in den Kalender zu übernehmen',
+    share: 'Adresse des Kalenders teilen',
+    shareHint: 'Abonnieren Sie ihn in einer Kalender-App, dann kommen Änderungen von selbst',
+    shareTitle: 'Abfuhrtermine für {{village}}',
+  },
+  empty: {
+    title: 'Noch keine Termine',
+    message: 'Das Rathaus hat für {{village}} keine kommenden Termine veröffentlicht.',
   },
 };

@@ -8,5 +8,6 @@ export { news } from './news';
 export { notifications } from './notifications';
 export { post } from './post';
 export { profile } from './profile';
+export { service } from './service';
 export { status } from './status';
 export { waste } from './waste';

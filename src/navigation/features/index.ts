@@ -2,6 +2,7 @@ import type { FeatureRoutes } from '../types';
 import { authRoutes } from './auth';
 import { boardRoutes } from './board';
 import { browserRoutes } from './browser';
+import { directoryRoutes } from './directory';
 import { manageRoutes } from './manage';
 import { newsRoutes } from './news';
 import { notificationRoutes } from './notifications';
@@ -10,6 +11,7 @@ import { profileRoutes } from './profile';
 export const features: FeatureRoutes[] = [
   newsRoutes,
   boardRoutes,
+  directoryRoutes,
   manageRoutes,
   profileRoutes,
   notificationRoutes,

@@ -8,6 +8,8 @@ import { createSnapshotCache, type SnapshotCache } from './createSnapshotCache';
 import { reuseEqualItems } from './reuseEqualItems';
 
 const MAX_PERSISTED_ENTRY_COUNT = 5000;
+/** One name for all events, so that each download replaces the previous one. */
+const EVENT_FILE_NAME = 'events/event.ics';
 
 export interface DirectoryData {
   /** In the maintainer's order. */
@@ -16,9 +18,13 @@ export interface DirectoryData {
   entries: DirectoryEntry[];
 }
 
-export type Directory = SnapshotCache<DirectoryData>;
+export interface Directory extends SnapshotCache<DirectoryData> {
+  /** Resolves to the `Files` name of the event's .ics file. */
+  downloadEventCalendar: (entryId: string) => Promise<string>;
+}
 
-export function createDirectory({ api, clock, lifecycle, persistence }: Core): Directory {
+export function createDirectory(core: Core): Directory {
+  const { adapters, api, clock, lifecycle, municipality, persistence } = core;
   const directory = createSnapshotCache<DirectoryData>({
     clock,
     emptyData: { categories: [], entries: [] },
@@ -50,6 +56,13 @@ export function createDirectory({ api, clock, lifecycle, persistence }: Core): D
     },
   });
 
+  async function downloadEventCalendar(entryId: string): Promise<string> {
+    const { publicUrl } =
+      municipality.getState().municipality ?? (await api.getMunicipality()).data;
+    await adapters.files.download(`${publicUrl}/feeds/events/${entryId}.ics`, EVENT_FILE_NAME);
+    return EVENT_FILE_NAME;
+  }
+
   lifecycle.sync.subscribe(directory.refresh);
-  return directory;
+  return { ...directory, downloadEventCalendar };
 }

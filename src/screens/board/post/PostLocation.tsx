@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../../components/Card';
+import { EnlargeIcon } from '../../../components/EnlargeIcon';
+import { LocationMap } from '../../../components/Map/LocationMap';
 import { tileManifest } from '../../../config/tileManifest';
 import { isWithinBounds } from '../../../domain/geography';
 import type { Location } from '../../../services/api/generated';
-import { EnlargeIcon } from './EnlargeIcon';
-import { LocationMap } from './LocationMap';
 
 /** A still map, so that it does not catch the drags that scroll the post. */
 export function PostLocation({ location }: { location: Location }): ReactElement | null {
@@ -23,7 +23,13 @@ export function PostLocation({ location }: { location: Location }): ReactElement
       aria-label={t('post.location.enlarge')}
       onPress={() => navigation.navigate('PostLocation', location)}
     >
-      <LocationMap location={location} isInteractive={false} style={styles.map} />
+      <LocationMap
+        accessibilityLabel={t('post.location.map')}
+        pinLabel={t('post.location.pin')}
+        location={location}
+        isInteractive={false}
+        style={styles.map}
+      />
       <EnlargeIcon />
     </Card>
   );

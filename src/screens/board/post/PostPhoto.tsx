@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EnlargeIcon } from '../../../components/EnlargeIcon';
 import { Gallery } from '../../../components/Gallery';
 import { Picture } from '../../../components/Picture';
 import { Touchable } from '../../../components/Touchable';
 import { useCachedUri } from '../../../hooks/useCachedUri';
 import { useContainer } from '../../../hooks/useContainer';
 import type { Media } from '../../../services/api/generated';
-import { EnlargeIcon } from './EnlargeIcon';
 import { getMediaAspectRatio } from './getMediaAspectRatio';
 
 /** Shows the thumbnail that the feed has loaded. The full picture loads on a tap. */

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '../../../components/Icon';
-import { createStyles, radii, spacing } from '../../../theme';
+import { createStyles, radii, spacing } from '../theme';
+import { Icon } from './Icon';
 
 /** Marks a picture or a map that opens full screen. */
 export function EnlargeIcon(): ReactElement {
