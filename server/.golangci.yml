@@ -56,7 +56,11 @@ linters:
       - path: internal/httpapi/
         linters: [revive]
         text: exported method Handlers\.
-      - path: _test\.go
+      # ffmpeg runs without a shell, on paths that the server generates.
+      - path: internal/media/ffmpeg\.go
+        linters: [gosec]
+        text: G204
+      - path: _test\.go|/mediatest/
         linters: [gosec, unparam]
 formatters:
   enable: [gofmt, goimports]

@@ -36,14 +36,17 @@ func main() {
 }
 
 func runCommand(ctx context.Context, arguments []string, environment map[string]string) error {
-	switch {
-	case len(arguments) == 1 && arguments[0] == "serve":
+	if len(arguments) == 0 {
+		return errUsage
+	}
+	switch command, operands := arguments[0], arguments[1:]; {
+	case command == "serve" && len(operands) == 0:
 		return serve(ctx, environment)
-	case len(arguments) == 1 && arguments[0] == "migrate":
+	case command == "migrate" && len(operands) == 0:
 		return migrate(ctx, environment)
-	case len(arguments) == 3 && arguments[0] == "grant-role":
-		return grantRole(ctx, environment, arguments[1], arguments[2])
-	case len(arguments) == 1 && (arguments[0] == "help" || arguments[0] == "--help" || arguments[0] == "-h"):
+	case command == "grant-role" && len(operands) == 2:
+		return grantRole(ctx, environment, operands[0], operands[1])
+	case command == "help", command == "--help", command == "-h":
 		fmt.Println(usage)
 		return nil
 	default:

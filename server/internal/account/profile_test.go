@@ -46,7 +46,7 @@ func TestUpdateMe_ExplainsInvalidDisplayName(t *testing.T) {
 	client := testutil.NewServer(t).SignIn(account.RoleResident)
 
 	for name, expected := range map[string]string{
-		" A ":                   "Please enter at least 2 characters.",
+		"A\u00a0":               "Please enter at least 2 characters.",
 		strings.Repeat("a", 41): "Please enter at most 40 characters.",
 		"Anna\u202egreB":        "This contains characters that cannot be saved.",
 		"Anna\x00":              "This contains characters that cannot be saved.",

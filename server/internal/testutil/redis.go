@@ -38,8 +38,8 @@ func deleteRedisNamespace(t testing.TB, namespace string) {
 	defer func() { require.NoError(t, client.Close()) }()
 
 	keys := client.Scan(ctx, 0, "*"+namespace+"*", scanBatchSize).Iterator()
-	for keys.Next(ctx) {
-		require.NoError(t, client.Del(ctx, keys.Val()).Err())
+	for key := range keys.Vals(ctx) {
+		require.NoError(t, client.Del(ctx, key).Err())
 	}
 	require.NoError(t, keys.Err(), "TEST_REDIS_URL must name a running Redis server")
 	require.NoError(t, client.SRem(ctx, "asynq:queues", namespace).Err())
