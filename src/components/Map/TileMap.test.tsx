@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { GestureHandlerRootView, State } from 'react-native-gesture-handler';
 
 import { renderWithContainer } from '../../../test/renderWithContainer';
 import { tileManifest } from '../../config/tileManifest';
@@ -28,14 +28,18 @@ function renderMap(props: Partial<MapProps> = {}) {
       />
     </GestureHandlerRootView>,
   );
-  fireEvent(screen.getByLabelText('Map'), 'layout', { nativeEvent: { layout: { width: 400, height: 200 } } });
+  fireEvent(screen.getByLabelText('Map'), 'layout', {
+    nativeEvent: { layout: { width: 400, height: 200 } },
+  });
   return { onChange };
 }
 
 it('places the pin where the map is tapped', () => {
   const { onChange } = renderMap();
 
-  act(() => fireGestureHandler(getByGestureTestId('map-tap'), [{ x: 250, y: 70 }]));
+  act(() =>
+    fireGestureHandler(getByGestureTestId('map-tap'), [{ state: State.ACTIVE, x: 250, y: 70 }]),
+  );
 
   expect(onChange).toHaveBeenCalledWith(offsetCoordinates(center, { x: 50, y: -30 }, zoom));
 });
@@ -51,7 +55,9 @@ it('keeps a dragged pin on the bundled tiles', () => {
 it("moves the pin by a screen reader's action", () => {
   const { onChange } = renderMap();
 
-  fireEvent(screen.getByRole('img', { name: 'Pin' }), 'accessibilityAction', { nativeEvent: { actionName: 'north' } });
+  fireEvent(screen.getByRole('img', { name: 'Pin' }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'north' },
+  });
 
   expect(onChange).toHaveBeenCalledWith(offsetCoordinates(center, { x: 0, y: -24 }, zoom));
 });
@@ -61,7 +67,9 @@ it('shows the next coarser level after "Zoom out"', () => {
 
   fireEvent.press(screen.getByRole('button', { name: 'Zoom out' }));
 
-  expect(screen.UNSAFE_getAllByType(Image).at(-1)?.props.source).toEqual({ uri: `level-${zoom - 1}` });
+  expect(screen.UNSAFE_getAllByType(Image).at(-1)?.props.source).toEqual({
+    uri: `level-${zoom - 1}`,
+  });
 });
 
 it('does not zoom in beyond the bundled levels', () => {

@@ -37,7 +37,9 @@ it('does not show a late response for another topic', async () => {
   const job = buildPost({ category: 'jobs', text: 'Baker wanted' });
   serveBoard(phone, []);
   const { board } = await openBoard(phone);
-  phone.server.on('GET /posts', ({ query }) => (query.category === 'jobs' ? jobsPage.promise : buildPage([])));
+  phone.server.on('GET /posts', ({ query }) =>
+    query.category === 'jobs' ? jobsPage.promise : buildPage([]),
+  );
 
   selectTopic('Jobs');
   selectTopic('Leisure');
@@ -62,7 +64,9 @@ it('sends one search request after a pause in typing', async () => {
   await openBoard(phone);
   fireEvent.press(screen.getByRole('button', { name: 'Search' }));
 
-  ['l', 'la', 'lamp '].forEach(text => fireEvent.changeText(screen.getByLabelText('Search posts'), text));
+  ['l', 'la', 'lamp '].forEach(text =>
+    fireEvent.changeText(screen.getByLabelText('Search posts'), text),
+  );
 
   await waitFor(() => {
     const actual = phone.server.getRequests('GET /posts').flatMap(({ query }) => query.q ?? []);

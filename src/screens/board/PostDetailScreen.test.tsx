@@ -1,7 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildId } from '../../../test/builders/buildId';
-import { buildPost, buildPostMedia, buildReport, buildReportPost } from '../../../test/builders/post';
+import {
+  buildPost,
+  buildPostMedia,
+  buildReport,
+  buildReportPost,
+} from '../../../test/builders/post';
 import { createPhone, type Phone } from '../../../test/createPhone';
 import { launchApp } from '../../../test/launchApp';
 import { serveBoard } from '../../../test/serveBoard';
@@ -76,9 +81,14 @@ it('tells the author why a post is hidden, and whom to contact', async () => {
   const phone = createPhone();
   const hiding = { automatic: false, reason: 'It shows a number plate.' };
 
-  await openPost(phone, buildPost({ authorId: phone.storeSession().id, visibility: 'hidden', hiding }));
+  await openPost(
+    phone,
+    buildPost({ authorId: phone.storeSession().id, visibility: 'hidden', hiding }),
+  );
 
-  expect(screen.getByText(/It shows a number plate.*Contact Ammerbrook town hall/s)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/It shows a number plate.*Contact Ammerbrook town hall/s),
+  ).toBeOnTheScreen();
 });
 
 it('takes no hearts on a withdrawn report', async () => {
@@ -117,7 +127,10 @@ describe('editing', () => {
   it('keeps the text when the server refuses it', async () => {
     const phone = createPhone();
     const post = await changeText(phone);
-    phone.server.on(`PATCH /posts/${post.id}`, buildErrorReply(422, 'edit_window_closed', 'Too late.'));
+    phone.server.on(
+      `PATCH /posts/${post.id}`,
+      buildErrorReply(422, 'edit_window_closed', 'Too late.'),
+    );
 
     pressButton('Save');
 

@@ -54,16 +54,19 @@ it('removes the mark when the topic is opened', async () => {
 it.each([
   [undefined, false],
   ['help' as const, true],
-])('after a visit to the topic %s, marks an unopened topic again: %s', async (category, expected) => {
-  const { phone, feed } = await launchAfterFirstVisit();
-  feed.getState().selectCategory(category);
-  receiveJob(feed, '2027-01-02T08:00:00Z');
+])(
+  'after a visit to the topic %s, marks an unopened topic again: %s',
+  async (category, expected) => {
+    const { phone, feed } = await launchAfterFirstVisit();
+    feed.getState().selectCategory(category);
+    receiveJob(feed, '2027-01-02T08:00:00Z');
 
-  const nextFeed = (await phone.launch()).board.feed;
-  receiveJob(nextFeed, '2027-01-02T08:00:00Z');
+    const nextFeed = (await phone.launch()).board.feed;
+    receiveJob(nextFeed, '2027-01-02T08:00:00Z');
 
-  expect(isJobsMarked(nextFeed)).toBe(expected);
-});
+    expect(isJobsMarked(nextFeed)).toBe(expected);
+  },
+);
 
 it('switches to the topic of a created post that the filter would hide', async () => {
   const { feed } = await launchAfterFirstVisit();

@@ -31,7 +31,10 @@ it('has the feed after a restart without a connection', async () => {
 
 it('stores only the start of a feed of 2,000 posts', async () => {
   const phone = createPhone();
-  const { persistence } = await launchWithPosts(phone, Array.from({ length: 2000 }, () => buildPost()));
+  const { persistence } = await launchWithPosts(
+    phone,
+    Array.from({ length: 2000 }, () => buildPost()),
+  );
 
   await persistence.flush();
 
@@ -49,7 +52,9 @@ it('writes one key for a heart event', async () => {
   phone.sockets.emit('heart:count', { postId: post.id, count: 5 });
 
   await waitFor(() => expect(setMany).toHaveBeenCalled());
-  expect(setMany.mock.calls.flatMap(([entries]) => Object.keys(entries))).toEqual([`posts/${post.id}`]);
+  expect(setMany.mock.calls.flatMap(([entries]) => Object.keys(entries))).toEqual([
+    `posts/${post.id}`,
+  ]);
 });
 
 it('forgets a post that the server no longer lists', async () => {

@@ -1,0 +1,56 @@
+import type { Locator } from 'playwright/test';
+
+import type { PostCategory, ReportStatus } from '../../src/services/api/generated';
+import type { App } from './App';
+import { expect } from './test';
+
+export async function openBoard(app: App, options?: Parameters<App['launch']>[0]): Promise<void> {
+  await app.launch(options);
+  await selectBoardTab(app);
+}
+
+export async function selectBoardTab(app: App): Promise<void> {
+  await app.getByRole('tab', app.t('common.tabs.board')).click();
+}
+
+export async function selectTopic(app: App, category?: PostCategory): Promise<void> {
+  const name = app.t(category ? `board.categories.${category}.title` : 'board.allTopics');
+  await app.getByRole('radio', name).click();
+}
+
+export async function selectStatus(app: App, status: ReportStatus): Promise<void> {
+  await app.getByRole('checkbox', app.t('board.filter.anyStatus')).click();
+  await app.getByRole('radio', app.t(`board.statuses.${status}`)).click();
+}
+
+export async function searchPosts(app: App, text: string): Promise<void> {
+  await app.getByRole('button', app.t('board.search.open')).click();
+  await app.getByRole('searchbox').fill(text);
+}
+
+export function getCard(app: App, text: string): Locator {
+  return app.getByRole('article').filter({ hasText: text });
+}
+
+/** Compares in the order on screen, which in a recycling list is not the order in the DOM. */
+export async function expectCards(app: App, texts: string[]): Promise<void> {
+  const readCards = (): Promise<string[]> =>
+    app
+      .getByRole('article')
+      .evaluateAll(cards =>
+        cards
+          .sort(
+            (first, second) =>
+              first.getBoundingClientRect().top - second.getBoundingClientRect().top,
+          )
+          .map(card => card.textContent),
+      );
+  await expect.poll(readCards).toEqual(texts.map((text): unknown => expect.stringContaining(text)));
+}
+
+/** Waits for the open reports, which the board caches after all topics. */
+export async function waitUntilBoardIsCached(app: App): Promise<void> {
+  await app.page.waitForFunction(() =>
+    Object.keys(localStorage).some(key => key.includes('openReports')),
+  );
+}
