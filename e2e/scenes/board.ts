@@ -39,6 +39,13 @@ scene('board-offline-uncached', async ({ app }) => {
   await expect(app.getByRole('heading', app.t('common.offlineState.title'))).toBeVisible();
 });
 
+scene('board-error', async ({ app }) => {
+  const json = { code: 'rate_limited', message: app.t('common.errorState.message') };
+  await app.page.route('**/posts*', route => route.fulfill({ status: 429, json }));
+  await openBoard(app);
+  await expect(app.getByRole('heading', app.t('common.errorState.title'))).toBeVisible();
+});
+
 scene('board-map-empty', async ({ app }) => {
   await openBoard(app);
   await openMap(app);
@@ -96,6 +103,18 @@ scene.describe(() => {
     await waitUntilBoardIsCached(app);
     await app.goOffline();
     await expect(app.getByRole('alert')).toBeVisible();
+  });
+
+  scene('board-map-choice', async ({ app, data }) => {
+    await data.createPost({
+      category: 'defect',
+      text: 'The road sign is bent.',
+      location: { lat: 49.6157, lng: 10.4036 },
+    });
+    await openBoard(app);
+    await openMap(app);
+    await app.getByRole('button', /: The street lamp/).click();
+    await expect(app.getByRole('dialog')).toBeVisible();
   });
 
   scene('board-map', async ({ app }) => {

@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     alignContent: 'center',
     gap: spacing.sm,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.sm,
     paddingBottom: spacing.md,
     paddingHorizontal: 14,
   },

@@ -89,6 +89,7 @@ export const board: typeof englishBoard = {
     defectCount_other: '{{count}} Mängel',
     ideaCount_one: '{{count}} Idee',
     ideaCount_other: '{{count}} Ideen',
+    sameLocation: 'Meldungen an dieser Stelle',
     hint: 'Tippen Sie auf eine Markierung, um die Meldung zu öffnen.',
     emptyTitle: 'Keine offenen Meldungen auf der Karte',
     emptyMessage: 'Ideen und Schäden mit Ortsangabe stehen hier, bis sie erledigt sind.',

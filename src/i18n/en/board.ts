@@ -9,7 +9,7 @@ export const board = {
     help: {
       title: 'Neighbourhood help',
       description: 'Ask for a hand, or offer one',
-      emptyTitle: 'No one needs a hand right now',
+      emptyTitle: 'No requests for help yet',
       emptyMessage: 'Need a lift, a ladder or some shopping done? Ask your neighbours here.',
     },
     jobs: {
@@ -87,6 +87,7 @@ export const board = {
     defectCount_other: '{{count}} defects',
     ideaCount_one: '{{count}} idea',
     ideaCount_other: '{{count}} ideas',
+    sameLocation: 'Reports at this spot',
     hint: 'Tap a pin to open its report.',
     emptyTitle: 'No open reports on the map',
     emptyMessage: 'Ideas and defects with a location appear here until they are settled.',

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildPage } from '../../../test/builders/buildPage';
-import { buildPost, buildReportPost } from '../../../test/builders/post';
+import { buildPost, buildReport, buildReportPost } from '../../../test/builders/post';
 import { createDeferred } from '../../../test/createDeferred';
 import { createPhone, type Phone } from '../../../test/createPhone';
 import { launchApp } from '../../../test/launchApp';
@@ -104,6 +104,19 @@ it('opens a report from its pin on the map', async () => {
   fireEvent.press(await screen.findByRole('button', { name: /^Defect\/Damage: Deep pothole/ }));
 
   expect(await screen.findByRole('heading', { name: 'Report no. 128' })).toBeOnTheScreen();
+});
+
+it('offers a choice when pins cover each other', async () => {
+  const phone = createPhone();
+  const lamp = buildReportPost({ text: 'Dark lamp', report: buildReport({ number: 129 }) });
+  serveBoard(phone, [buildReportPost(), lamp]);
+  await openBoard(phone);
+  fireEvent.press(screen.getByRole('button', { name: 'Map' }));
+
+  fireEvent.press(await screen.findByRole('button', { name: /^Defect\/Damage: Deep pothole/ }));
+  fireEvent.press(screen.getByText('Report no. 129'));
+
+  expect(await screen.findByRole('heading', { name: 'Report no. 129' })).toBeOnTheScreen();
 });
 
 describe('with 2,000 posts loaded', () => {

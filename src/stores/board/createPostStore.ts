@@ -6,7 +6,7 @@ import type { Post, PostPage } from '../../services/api/generated';
 import { createCollection, type Collection } from '../collection/createCollection';
 import type { Core } from '../createCore';
 import { createChangeLog, type PostChange } from './createChangeLog';
-import { dropOtherSearches, placePost, removePrivateData } from './postLists';
+import { CACHED_FEED_LENGTH, dropOtherSearches, placePost, removePrivateData } from './postLists';
 
 export interface PostState extends Collection<Post, PostQuery> {
   /** Undefined until the list of own posts has been loaded. */
@@ -45,6 +45,7 @@ export function createPostStore({ api, clock, lifecycle, session }: Core): PostS
       clock,
       getId: post => post.id,
       getListKey: encodePostQuery,
+      revalidatedCount: CACHED_FEED_LENGTH,
       fetchPage: (query, cursor, signal) =>
         changeLog.recordDuring(async changes => {
           const page = await requestPage(query, cursor, signal);

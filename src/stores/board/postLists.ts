@@ -23,9 +23,12 @@ export const topicQueries = [undefined, ...zPostCategory.options].map((category)
 
 export const cachedQueries = [...topicQueries, openReportsQuery, ownPostsQuery];
 
+export const CACHED_FEED_LENGTH = 40;
+const CACHED_OPEN_REPORT_COUNT = 300;
+
 /** The number of posts at the start of a list that are kept on the phone. */
 export function getCacheLimit({ source }: PostQuery): number {
-  return source === 'openReports' ? 300 : 40;
+  return source === 'openReports' ? CACHED_OPEN_REPORT_COUNT : CACHED_FEED_LENGTH;
 }
 
 export function listPosts({ items, lists }: Posts, query: PostQuery, limit?: number): Post[] {

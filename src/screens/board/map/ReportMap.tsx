@@ -3,26 +3,42 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { ActionSheet } from '../../../components/ActionSheet';
 import { BottomBar } from '../../../components/BottomBar';
-import { OfflineBanner } from '../../../components/OfflineBanner';
 import { PIN_SIZE } from '../../../components/Map/PinIcon';
+import { OfflineBanner } from '../../../components/OfflineBanner';
+import { SquareThumbnail } from '../../../components/Post/SquareThumbnail';
+import { Text } from '../../../components/Text';
 import { tileManifest } from '../../../config/tileManifest';
-import { getBoundsCenter, getEnclosingBounds, isWithinBounds } from '../../../domain/geography';
+import {
+  getBoundsCenter,
+  getDistanceInMeters,
+  getEnclosingBounds,
+  isWithinBounds,
+} from '../../../domain/geography';
 import { getFittingZoom } from '../../../domain/mercator';
 import { useContainer } from '../../../hooks/useContainer';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { Location, Post } from '../../../services/api/generated';
 import { useTheme } from '../../../theme';
-import { Text } from '../../../components/Text';
+import { getPostTitle } from '../post/getPostTitle';
 import { MapLegend } from './MapLegend';
 
-/** Enough of a report's text to tell the pins apart with a screen reader. */
-const PIN_LABEL_LENGTH = 80;
+const EXCERPT_LENGTH = 80;
+/** Pins that are closer than this cover each other even at the highest zoom level. */
+const OVERLAP_DISTANCE_METERS = 20;
 
 type LocatedReport = Post & { location: Location };
 
 export function isLocated(post: Post): post is LocatedReport {
   return post.location !== undefined && isWithinBounds(post.location, tileManifest.bounds);
+}
+
+function getExcerpt({ text }: Post): string {
+  const characters = [...text.replace(/\s+/g, ' ')];
+  return (
+    characters.slice(0, EXCERPT_LENGTH).join('') + (characters.length > EXCERPT_LENGTH ? '…' : '')
+  );
 }
 
 /** `reports` must not be empty. */
@@ -35,6 +51,18 @@ export function ReportMap({ reports }: { reports: LocatedReport[] }): ReactEleme
   const { width, height } = useWindowDimensions();
   // A report that arrives later must not move the camera.
   const [bounds] = useState(() => getEnclosingBounds(reports.map(report => report.location)));
+  const [overlappingReports, setOverlappingReports] = useState<LocatedReport[]>([]);
+
+  function handlePinPress({ id, location }: LocatedReport): void {
+    const nearbyReports = reports.filter(
+      other => getDistanceInMeters(location, other.location) < OVERLAP_DISTANCE_METERS,
+    );
+    if (nearbyReports.length > 1) {
+      setOverlappingReports(nearbyReports);
+    } else {
+      navigation.navigate('PostDetail', { id });
+    }
+  }
 
   return (
     <>
@@ -43,12 +71,12 @@ export function ReportMap({ reports }: { reports: LocatedReport[] }): ReactEleme
         accessibilityLabel={t('board.map.label')}
         center={getBoundsCenter(bounds)}
         zoom={getFittingZoom(bounds, { width: width - PIN_SIZE, height: height / 2 })}
-        pins={reports.map(({ id, category, location, text }) => ({
-          id,
-          position: location,
-          label: `${t(`board.categories.${category}.title`)}: ${[...text].slice(0, PIN_LABEL_LENGTH).join('')}`,
-          color: category === 'idea' ? colors.accent : colors.danger,
-          onPress: () => navigation.navigate('PostDetail', { id }),
+        pins={reports.map(report => ({
+          id: report.id,
+          position: report.location,
+          label: `${t(`board.categories.${report.category}.title`)}: ${getExcerpt(report)}`,
+          color: report.category === 'idea' ? colors.accent : colors.danger,
+          onPress: () => handlePinPress(report),
         }))}
         style={styles.map}
       />
@@ -61,6 +89,17 @@ export function ReportMap({ reports }: { reports: LocatedReport[] }): ReactEleme
           </Text>
         )}
       </BottomBar>
+      <ActionSheet
+        isOpen={overlappingReports.length > 0}
+        title={t('board.map.sameLocation')}
+        actions={overlappingReports.map(report => ({
+          title: getPostTitle(t, report),
+          subtitle: getExcerpt(report),
+          leading: report.media && <SquareThumbnail media={report.media} />,
+          onPress: () => navigation.navigate('PostDetail', { id: report.id }),
+        }))}
+        onClose={() => setOverlappingReports([])}
+      />
     </>
   );
 }

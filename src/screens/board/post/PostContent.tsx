@@ -53,9 +53,9 @@ export function PostContent({ post }: { post: Post }): ReactElement {
         ) : (
           <LinkedText text={post.text} onOpenLink={openLink} />
         )}
-        {isOwnPost && <AuthorActions post={post} />}
         {report && <ReportTimeline report={report} />}
         {location && <PostLocation location={location} />}
+        {isOwnPost && <AuthorActions post={post} />}
         {!isOwnPost && acceptsReactions(post) && <ReaderActions post={post} />}
       </View>
     </ScreenContent>
