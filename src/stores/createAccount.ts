@@ -49,6 +49,11 @@ export function createAccount({
     }
   }
 
+  async function endSessionExplicitly(): Promise<void> {
+    await endSession();
+    await lifecycle.explicitSignOut.emit();
+  }
+
   // The role and the blocked flag change on the server.
   lifecycle.sync.subscribe(async () => {
     if (session.getState().user) {
@@ -70,11 +75,11 @@ export function createAccount({
     },
     async signOut(request = {}) {
       await Promise.allSettled([api.signOut({ body: request, 'axios-retry': { retries: 0 } })]);
-      await endSession();
+      await endSessionExplicitly();
     },
     async deleteAccount() {
       await api.deleteMe();
-      await endSession();
+      await endSessionExplicitly();
     },
     renewAccessToken() {
       renewal ??= refreshSession().finally(() => (renewal = undefined));

@@ -10,6 +10,8 @@ export interface Lifecycle {
   backgroundSync: Emitter;
   /** After a sign-out, an expired session or a deleted account: clear all that is private. */
   signOut: Emitter;
+  /** After `signOut`, unless the session merely expired: clear unsent work too. */
+  explicitSignOut: Emitter;
 }
 
 export function createLifecycle(): Lifecycle {
@@ -18,5 +20,6 @@ export function createLifecycle(): Lifecycle {
     sync: createEmitter(),
     backgroundSync: createEmitter(),
     signOut: createEmitter(),
+    explicitSignOut: createEmitter(),
   };
 }
