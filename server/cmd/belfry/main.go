@@ -45,7 +45,7 @@ func runCommand(ctx context.Context, arguments []string, environment map[string]
 	case command == "migrate" && len(operands) == 0:
 		return migrate(ctx, environment)
 	case command == "grant-role" && len(operands) == 2:
-		return grantRole(ctx, environment, operands[0], operands[1])
+		return grantRole(ctx, environment, operands[0], operands[1]) //nolint:gosec // The case checks the length.
 	case command == "help", command == "--help", command == "-h":
 		fmt.Println(usage)
 		return nil

@@ -33,6 +33,16 @@ func TestGrantRole_RefusesUnknownRole(t *testing.T) {
 	require.EqualError(t, err, `role must be resident, editor or maintainer, got "mayor"`)
 }
 
+func TestGrantRole_KeepsLastMaintainer(t *testing.T) {
+	t.Parallel()
+	databaseURL := testutil.NewDatabase(t)
+	require.NoError(t, runWithDatabase(t, databaseURL, "grant-role", "eva@example.org", "maintainer"))
+
+	err := runWithDatabase(t, databaseURL, "grant-role", "eva@example.org", "editor")
+
+	require.ErrorContains(t, err, "eva@example.org is the only maintainer")
+}
+
 func TestGrantRole_RequiresMigrate(t *testing.T) {
 	t.Parallel()
 	databaseURL := testutil.NewEmptyDatabase(t)

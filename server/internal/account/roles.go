@@ -2,6 +2,7 @@ package account
 
 import (
 	"context"
+	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -28,7 +29,15 @@ func (u *Users) GrantRole(ctx context.Context, email string, role Role) (User, e
 	if err != nil {
 		return User{}, err
 	}
-	return u.changeRole(ctx, nil, user.ID, role)
+	user, err = u.changeRole(ctx, nil, user.ID, role)
+	switch {
+	case errors.Is(err, errLastMaintainer):
+		return User{}, fmt.Errorf("%s is the only maintainer: grant that role to another account first", normalized)
+	case errors.Is(err, errBlockedNotGrantable):
+		return User{}, fmt.Errorf("%s is blocked: unblock the account first", normalized)
+	default:
+		return user, err
+	}
 }
 
 func (u *Users) changeRole(ctx context.Context, actorID *uuid.UUID, id uuid.UUID, role Role) (User, error) {
