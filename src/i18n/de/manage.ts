@@ -61,7 +61,6 @@ export const manage: typeof english = {
     filter: 'Status',
     export: 'Export',
     exportFileName: 'meldungen-{{date}}.csv',
-    exportFailed: 'Die Datei konnte nicht geteilt werden. Bitte versuchen Sie es erneut.',
     order: 'Reihenfolge',
     orders: { oldest: 'Älteste zuerst', newest: 'Neueste zuerst', hearts: 'Meiste Herzen zuerst' },
     number: 'Nr. {{number}}',

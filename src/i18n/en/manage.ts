@@ -54,7 +54,6 @@ export const manage = {
     filter: 'Status',
     export: 'Export',
     exportFileName: 'reports-{{date}}.csv',
-    exportFailed: 'The file could not be shared. Please try again.',
     order: 'Order',
     orders: { oldest: 'Oldest first', newest: 'Newest first', hearts: 'Most hearts first' },
     number: 'No. {{number}}',

@@ -1,10 +1,9 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { ScreenContent } from '../../components/ScreenContent';
 import { TabHeader } from '../../components/TabHeader';
@@ -13,11 +12,11 @@ import { useTime } from '../../hooks/useTime';
 import { spacing, useTheme } from '../../theme';
 import { ManageMenu } from './home/ManageMenu';
 import { SummaryOverview } from './home/SummaryOverview';
+import { WriteNewsButton } from './news/WriteNewsButton';
 
 export function ManageScreen(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const navigation = useNavigation();
   const { now, timeZone, formatDate } = useTime();
   const { summary, refresh } = useStore(useContainer().manage.summary);
   const [isPulled, setIsPulled] = useState(false);
@@ -45,11 +44,7 @@ export function ManageScreen(): ReactElement {
         }
       >
         <SummaryOverview />
-        <Button
-          icon="pencil-plus-outline"
-          label={t('manage.writeNews')}
-          onPress={() => navigation.navigate('NewsEditor')}
-        />
+        <WriteNewsButton />
         <ManageMenu summary={summary} />
       </ScreenContent>
     </Screen>

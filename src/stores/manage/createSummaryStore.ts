@@ -18,7 +18,13 @@ export interface SummaryState {
 
 export type SummaryStore = StoreApi<SummaryState>;
 
-export function createSummaryStore({ api, clock, lifecycle, session }: Core): SummaryStore {
+export function createSummaryStore({
+  api,
+  clock,
+  lifecycle,
+  realtime,
+  session,
+}: Core): SummaryStore {
   const isEditor = (): boolean => selectIsEditor(session.getState());
 
   async function reloadUser(): Promise<void> {
@@ -46,6 +52,7 @@ export function createSummaryStore({ api, clock, lifecycle, session }: Core): Su
   const store = createStore<SummaryState>(() => ({ refresh }));
 
   lifecycle.sync.subscribe(refresh);
+  realtime.onEvent('notification:new', () => void refresh());
   onEditorChange(session, () => store.setState({ refresh }, true));
   return store;
 }
