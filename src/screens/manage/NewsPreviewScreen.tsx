@@ -10,7 +10,6 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionTitle } from '../../components/SectionTitle';
 import type { FormAttachment } from '../../domain/newsForm/NewsForm';
 import { getNewsTimes } from '../../domain/newsForm/newsTimes';
-import { useContainer } from '../../hooks/useContainer';
 import { useOpenFile } from '../../hooks/useOpenFile';
 import { useTime } from '../../hooks/useTime';
 import type { ScreenProps } from '../../navigation/types';
@@ -19,12 +18,12 @@ import { spacing } from '../../theme';
 import { formatFileSize } from '../../utils/formatFileSize';
 import { AttachmentRow } from '../news/AttachmentRow';
 import { NewsArticle } from '../news/NewsArticle';
-import { resolveImage } from './editor/resolveImage';
+import { useFileResolver } from './editor/useFileResolver';
 
 export function NewsPreviewScreen({ route }: ScreenProps<'NewsPreview'>): ReactElement {
   const { t } = useTranslation();
   const { now, timeZone } = useTime();
-  const { files } = useContainer().adapters;
+  const { resolveImage, resolveAttachment } = useFileResolver();
   const { form, publishedAt } = route.params;
 
   const item: NewsItem = {
@@ -38,7 +37,7 @@ export function NewsPreviewScreen({ route }: ScreenProps<'NewsPreview'>): ReactE
     villageIds: form.villageIds,
     pinned: form.pinned,
     sendPush: form.sendPush,
-    images: form.images.map(image => resolveImage(files, image)),
+    images: form.images.map(resolveImage),
     imageUrls: [],
     // A file that is not uploaded yet has no URL, so the attachments are listed separately.
     attachments: [],
@@ -56,7 +55,7 @@ export function NewsPreviewScreen({ route }: ScreenProps<'NewsPreview'>): ReactE
             <SectionTitle title={t('news.attachments')} />
             <ListGroup>
               {form.attachments.map(attachment => (
-                <PreviewAttachmentRow key={attachment.id} attachment={attachment} />
+                <PreviewAttachmentRow key={attachment.id} attachment={resolveAttachment(attachment)} />
               ))}
             </ListGroup>
           </View>

@@ -49,7 +49,11 @@ export function createNewsEditing(core: Core, news: News, summary: SummaryStore)
   return {
     list,
     drafts,
-    fetchItem: async id => (await api.getManagedNews({ path: { id } })).data,
+    async fetchItem(id) {
+ const { data: item } = await api.getManagedNews({ path: { id } });
+ list.getState().putItems([item]);
+ return item;
+ },
     fetchDelivery: async id => (await api.getNewsDelivery({ path: { id } })).data,
     async fetchAudienceSize(villageIds) {
       const query = villageIds.length > 0 ? { villageIds } : {};

@@ -7,9 +7,8 @@ import { Picture } from '../../../components/Picture';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import type { FormImage } from '../../../domain/newsForm/NewsForm';
-import { useContainer } from '../../../hooks/useContainer';
 import { createStyles, radii, spacing } from '../../../theme';
-import { resolveImage } from './resolveImage';
+import { useFileResolver } from './useFileResolver';
 
 const TILE_SIZE = 80;
 
@@ -22,13 +21,13 @@ interface ImageTileProps {
 
 export function ImageTile({ image, position, onPress }: ImageTileProps): ReactElement {
   const { t } = useTranslation();
-  const { files } = useContainer().adapters;
+  const { resolveImage } = useFileResolver();
   const styles = useStyles();
 
   return (
     <Touchable aria-label={t('newsEditor.image.edit', { position })} onPress={onPress}>
       <Picture
-        uri={resolveImage(files, image).squareThumbUrl}
+        uri={resolveImage(image).squareThumbUrl}
         radius={radii.image}
         style={styles.picture}
       />

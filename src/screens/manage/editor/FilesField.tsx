@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, type FieldError, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
@@ -26,11 +26,11 @@ export function FilesField({ control }: { control: NewsControl }): ReactElement 
   const { pickImage, pickAttachment, problem } = useFilePickers();
   const {
     field: { ref: imagesRef, value: images, onChange: setImages },
-    fieldState: { invalid: hasInvalidImage },
+    fieldState: { error: imagesError },
   } = useController({ control, name: 'images' });
   const {
     field: { ref: attachmentsRef, value: attachments, onChange: setAttachments },
-    fieldState: { invalid: hasInvalidAttachment },
+    fieldState: { error: attachmentsError },
   } = useController({ control, name: 'attachments' });
   const [isChoosingSource, setIsChoosingSource] = useState(false);
   const [editedImageId, setEditedImageId] = useState<string>();
@@ -56,7 +56,7 @@ export function FilesField({ control }: { control: NewsControl }): ReactElement 
         label={t('newsEditor.files.title')}
         labelVariant="section"
         hint={images.length > 0 ? t('newsEditor.files.imageHint') : undefined}
-        error={hasInvalidImage ? t('newsEditor.files.invalidImage') : undefined}
+        error={imagesError && (findServerMessage(imagesError) ?? t('newsEditor.files.invalidImage'))}
       >
         <View style={styles.tiles}>
           {images.map((image, index) => (
@@ -91,7 +91,7 @@ export function FilesField({ control }: { control: NewsControl }): ReactElement 
           ref={attachmentsRef}
           label={t('news.attachments')}
           labelVariant="hidden"
-          error={hasInvalidAttachment ? t('newsEditor.files.invalidAttachment') : undefined}
+          error={attachmentsError && (findServerMessage(attachmentsError) ?? t('newsEditor.files.invalidAttachment'))}
         >
           <AttachmentList attachments={attachments} onChange={setAttachments} />
         </Field>
@@ -121,6 +121,12 @@ export function FilesField({ control }: { control: NewsControl }): ReactElement 
       />
     </>
   );
+}
+
+/** The server refuses a file at `images.N.id` or `attachments.N.id`. */
+function findServerMessage(error: FieldError): string | undefined {
+  const fileErrors = Array.isArray(error) ? (error as FieldErrors<{ id: string }>[]) : [];
+  return fileErrors.map(({ id }) => id?.message).find(Boolean);
 }
 
 const styles = StyleSheet.create({

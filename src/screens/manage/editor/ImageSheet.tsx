@@ -8,10 +8,9 @@ import { Picture } from '../../../components/Picture';
 import { Sheet } from '../../../components/Sheet';
 import { TextButton } from '../../../components/TextButton';
 import type { FormImage } from '../../../domain/newsForm/NewsForm';
-import { useContainer } from '../../../hooks/useContainer';
 import { zNewsImageInput } from '../../../services/api/generated/zod.gen';
 import { radii } from '../../../theme';
-import { resolveImage } from './resolveImage';
+import { useFileResolver } from './useFileResolver';
 
 interface ImageSheetProps {
   images: FormImage[];
@@ -29,7 +28,7 @@ export function ImageSheet({
   onClose,
 }: ImageSheetProps): ReactElement | null {
   const { t } = useTranslation();
-  const { files } = useContainer().adapters;
+  const { resolveImage } = useFileResolver();
   const index = images.findIndex(({ id }) => id === imageId);
   const image = images[index];
   if (!image) {
@@ -46,7 +45,7 @@ export function ImageSheet({
       footer={<Button label={t('common.done')} onPress={onClose} />}
       onClose={onClose}
     >
-      <Picture uri={resolveImage(files, image).thumbUrl} aspectRatio={2} radius={radii.image} />
+      <Picture uri={resolveImage(image).thumbUrl} aspectRatio={2} radius={radii.image} />
       <Input
         label={t('newsEditor.image.description')}
         hint={t('newsEditor.image.descriptionHint')}

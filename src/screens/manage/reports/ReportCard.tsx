@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../../components/Card';
-import { StatusBadge } from '../../../components/Post/StatusBadge';
 import { TextButton } from '../../../components/TextButton';
 import { isFinalStatus } from '../../../domain/reportStatus';
 import { useTime } from '../../../hooks/useTime';
@@ -58,7 +57,6 @@ export function ReportCard({ post, onUpdate }: ReportCardProps): ReactElement | 
           formatAge(post.createdAt),
           t('manage.reports.hearts', { count: post.heartCount }),
         ]}
-        badge={post.visibility === 'hidden' && <StatusBadge post={post} />}
       />
     </Card>
   );
