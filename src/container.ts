@@ -37,7 +37,7 @@ export function createContainer(adapters: PlatformAdapters, options: ContainerOp
   const waste = createWaste(core);
   const notifications = createNotifications(core, { news, waste }, options.pushGateway);
   const profile = createProfile(core, board, notifications);
-  const manage = createManage(core);
+  const manage = createManage(core, news, board);
 
   return {
     ...core,

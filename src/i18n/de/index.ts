@@ -5,6 +5,7 @@ export { dates } from './dates';
 export { manage } from './manage';
 export { map } from './map';
 export { news } from './news';
+export { newsEditor } from './newsEditor';
 export { notifications } from './notifications';
 export { post } from './post';
 export { profile } from './profile';

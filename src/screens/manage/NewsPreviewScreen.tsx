@@ -55,7 +55,10 @@ export function NewsPreviewScreen({ route }: ScreenProps<'NewsPreview'>): ReactE
             <SectionTitle title={t('news.attachments')} />
             <ListGroup>
               {form.attachments.map(attachment => (
-                <PreviewAttachmentRow key={attachment.id} attachment={resolveAttachment(attachment)} />
+                <PreviewAttachmentRow
+                  key={attachment.id}
+                  attachment={resolveAttachment(attachment)}
+                />
               ))}
             </ListGroup>
           </View>

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { useContainer } from '../../hooks/useContainer';
 import { selectIsEditor } from '../../stores/createSessionStore';
-import { useSheetAction } from '../board/post/useSheetAction';
+import { useSheetAction } from '../../hooks/useSheetAction';
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();

@@ -50,10 +50,10 @@ export function createNewsEditing(core: Core, news: News, summary: SummaryStore)
     list,
     drafts,
     async fetchItem(id) {
- const { data: item } = await api.getManagedNews({ path: { id } });
- list.getState().putItems([item]);
- return item;
- },
+      const { data: item } = await api.getManagedNews({ path: { id } });
+      list.getState().putItems([item]);
+      return item;
+    },
     fetchDelivery: async id => (await api.getNewsDelivery({ path: { id } })).data,
     async fetchAudienceSize(villageIds) {
       const query = villageIds.length > 0 ? { villageIds } : {};

@@ -9,7 +9,7 @@ import { isWithdrawnOnDelete, isWithinEditWindow } from '../../../domain/posts';
 import { useContainer } from '../../../hooks/useContainer';
 import { useTime } from '../../../hooks/useTime';
 import type { Post } from '../../../services/api/generated';
-import { useSheetAction } from './useSheetAction';
+import { useSheetAction } from '../../../hooks/useSheetAction';
 
 export function AuthorActions({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();

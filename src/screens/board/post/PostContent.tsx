@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { LinkedText } from '../../../components/LinkedText';
 import { Notice } from '../../../components/Notice';
@@ -10,12 +11,15 @@ import { PostByline } from '../../../components/Post/PostByline';
 import { ReportTimeline } from '../../../components/Post/ReportTimeline';
 import { ScreenContent } from '../../../components/ScreenContent';
 import { acceptsReactions, isAuthor } from '../../../domain/posts';
+import { useContainer } from '../../../hooks/useContainer';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useOpenLink } from '../../../hooks/useOpenLink';
 import { useTime } from '../../../hooks/useTime';
 import { useUserId } from '../../../hooks/useUserId';
 import type { Post } from '../../../services/api/generated';
+import { selectIsEditor } from '../../../stores/createSessionStore';
 import { spacing } from '../../../theme';
+import { EditorActions } from '../../manage/EditorActions';
 import { AuthorActions } from './AuthorActions';
 import { HiddenNotice } from './HiddenNotice';
 import { PostLocation } from './PostLocation';
@@ -29,6 +33,7 @@ export function PostContent({ post }: { post: Post }): ReactElement {
   const isOnline = useIsOnline();
   const openLink = useOpenLink();
   const isOwnPost = isAuthor(post, useUserId());
+  const isEditor = useStore(useContainer().session, selectIsEditor);
   const { media, location, report } = post;
 
   return (
@@ -54,6 +59,7 @@ export function PostContent({ post }: { post: Post }): ReactElement {
           <LinkedText text={post.text} onOpenLink={openLink} />
         )}
         {report && <ReportTimeline report={report} />}
+        {isEditor && <EditorActions post={post} />}
         {location && <PostLocation location={location} />}
         {isOwnPost && <AuthorActions post={post} />}
         {!isOwnPost && acceptsReactions(post) && <ReaderActions post={post} />}

@@ -10,7 +10,7 @@ import { useContainer } from '../../../hooks/useContainer';
 import { useRequireSignIn } from '../../../hooks/useRequireSignIn';
 import type { MutedUser, Post } from '../../../services/api/generated';
 import { spacing } from '../../../theme';
-import { useSheetAction } from './useSheetAction';
+import { useSheetAction } from '../../../hooks/useSheetAction';
 
 /** What a resident can do about another's post. */
 export function ReaderActions({ post }: { post: Post }): ReactElement {

@@ -56,7 +56,9 @@ export function FilesField({ control }: { control: NewsControl }): ReactElement 
         label={t('newsEditor.files.title')}
         labelVariant="section"
         hint={images.length > 0 ? t('newsEditor.files.imageHint') : undefined}
-        error={imagesError && (findServerMessage(imagesError) ?? t('newsEditor.files.invalidImage'))}
+        error={
+          imagesError && (findServerMessage(imagesError) ?? t('newsEditor.files.invalidImage'))
+        }
       >
         <View style={styles.tiles}>
           {images.map((image, index) => (
@@ -91,7 +93,10 @@ export function FilesField({ control }: { control: NewsControl }): ReactElement 
           ref={attachmentsRef}
           label={t('news.attachments')}
           labelVariant="hidden"
-          error={attachmentsError && (findServerMessage(attachmentsError) ?? t('newsEditor.files.invalidAttachment'))}
+          error={
+            attachmentsError &&
+            (findServerMessage(attachmentsError) ?? t('newsEditor.files.invalidAttachment'))
+          }
         >
           <AttachmentList attachments={attachments} onChange={setAttachments} />
         </Field>

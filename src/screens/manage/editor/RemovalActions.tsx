@@ -7,7 +7,7 @@ import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { useContainer } from '../../../hooks/useContainer';
 import type { NewsItem } from '../../../services/api/generated';
-import { useSheetAction } from '../../board/post/useSheetAction';
+import { useSheetAction } from '../../../hooks/useSheetAction';
 
 interface RemovalActionsProps {
   draftKey: string;

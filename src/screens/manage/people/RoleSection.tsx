@@ -12,7 +12,7 @@ import { useContainer } from '../../../hooks/useContainer';
 import { useUserId } from '../../../hooks/useUserId';
 import type { Role, User } from '../../../services/api/generated';
 import { zRole } from '../../../services/api/generated/zod.gen';
-import { useSheetAction } from '../../board/post/useSheetAction';
+import { useSheetAction } from '../../../hooks/useSheetAction';
 import { getUserName } from './getUserName';
 
 export function RoleSection({ user }: { user: User }): ReactElement {

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAction } from '../../../hooks/useAction';
-import { getErrorMessage } from '../../../i18n/getErrorMessage';
-import { toApiError } from '../../../services/api/ApiError';
+import { useAction } from './useAction';
+import { getErrorMessage } from '../i18n/getErrorMessage';
+import { toApiError } from '../services/api/ApiError';
 
 interface SheetAction<Arguments extends unknown[]> {
   run: (...args: Arguments) => void;
