@@ -10,8 +10,8 @@ villages:
   - { id: upper-linden, name: Upper Linden }
 contact:
   name: Ammerbrook Town Hall
-  address: 1 Market Square, 91000 Ammerbrook
-  phone: +49 9999 1000
+  address: Market Square 1, Ammerbrook
+  phone: '0555 0100'
   email: townhall@ammerbrook.example.org
   website: https://www.ammerbrook.example.org
 
@@ -60,13 +60,14 @@ legalPages:
 
       - your e-mail address, display name and role, the day you registered, and that you accepted the board rules
       - your sign-ins, each until you sign out or for 180 days after its last use
+      - for 7 days, a random key for each thing you send, so that a retry does not post it twice
       - your posts with their picture or video, and a report's location if you add one
       - your hearts, the posts you reported to us with your reason, and the authors you muted
       - whether you are blocked and why, and a log of the town hall's decisions on your posts and account
 
       Posts are public, with your display name. Your e-mail address is seen only by the town hall's editors. Location tags are removed from pictures and videos, and an upload that you do not post is deleted after a day.
 
-      In Profile you can download all of this and delete your account. Of a report with an official reply, only the number, status and replies then remain. An editor's news and replies remain without their name.
+      In Profile you can download all of this and delete your account. Of a report with an official reply, only the number, status and replies then remain. An editor's news and replies, and the log of decisions, remain without the name.
 
       If an account is deleted while it is blocked, we keep a keyed hash of its e-mail address for one year, so that the block applies to a new account too. The address cannot be read from the hash. We keep no such hash for anyone else.
 
@@ -88,13 +89,14 @@ legalPages:
 
       - E-Mail-Adresse, Anzeigename, Rolle, den Tag der Registrierung und Ihre Zustimmung zu den Regeln
       - Ihre Anmeldungen, jeweils bis zum Abmelden oder bis 180 Tage nach der letzten Nutzung
+      - 7 Tage lang eine zufällige Kennung zu allem, was Sie senden, damit nichts doppelt erscheint
       - Ihre Beiträge mit Bild oder Video und den Ort einer Meldung, wenn Sie ihn angeben
       - Ihre Herzen, die von Ihnen gemeldeten Beiträge mit Begründung und Ihre Stummschaltungen
       - ob und warum Sie gesperrt sind, und ein Protokoll der Entscheidungen des Rathauses zu Ihren Beiträgen und Ihrem Konto
 
       Beiträge sind mit Ihrem Anzeigenamen öffentlich. Ihre E-Mail-Adresse sieht nur die Redaktion im Rathaus. Ortsangaben werden aus Bildern und Videos entfernt, und eine Datei, die Sie nicht veröffentlichen, wird nach einem Tag gelöscht.
 
-      Im Profil können Sie all das herunterladen und Ihr Konto löschen. Von einer Meldung mit offizieller Antwort bleiben dann nur Nummer, Status und Antworten. Nachrichten und Antworten der Redaktion bleiben ohne Namen erhalten.
+      Im Profil können Sie all das herunterladen und Ihr Konto löschen. Von einer Meldung mit offizieller Antwort bleiben dann nur Nummer, Status und Antworten. Nachrichten und Antworten der Redaktion sowie das Protokoll bleiben ohne Namen erhalten.
 
       Wird ein gesperrtes Konto gelöscht, speichern wir ein Jahr lang einen mit einem geheimen Schlüssel gebildeten Hashwert der E-Mail-Adresse, damit die Sperre auch für ein neues Konto gilt. Die Adresse lässt sich daraus nicht ablesen. Für alle anderen speichern wir keinen solchen Wert.
 
@@ -103,9 +105,9 @@ legalPages:
     en: |
       Municipality of Ammerbrook, a public body represented by its mayor
 
-      1 Market Square, 91000 Ammerbrook
+      Market Square 1, Ammerbrook
 
-      Phone: +49 9999 1000
+      Phone: 0555 0100
 
       E-mail: townhall@ammerbrook.example.org
 
@@ -113,9 +115,9 @@ legalPages:
     de: |
       Gemeinde Ammerbrook, Körperschaft des öffentlichen Rechts, vertreten durch die Bürgermeisterin
 
-      1 Market Square, 91000 Ammerbrook
+      Market Square 1, Ammerbrook
 
-      Telefon: +49 9999 1000
+      Telefon: 0555 0100
 
       E-Mail: townhall@ammerbrook.example.org
 
@@ -130,7 +132,7 @@ legalPages:
       - Maps are pictures.
       - Attached PDF files and linked websites may have barriers of their own.
 
-      If something is hard to read or use, please tell us, and we will get you the information in another way: townhall@ammerbrook.example.org or +49 9999 1000.
+      If something is hard to read or use, please tell us, and we will get you the information in another way: townhall@ammerbrook.example.org or 0555 0100.
     de: |
       Alle in Ammerbrook sollen diese App nutzen können. Sie folgt den Einstellungen Ihres Telefons für Schriftgröße, dunkle Darstellung und reduzierte Bewegung, und ihre Bedienelemente sind für Screenreader beschriftet. Im Profil können Sie die Schrift weiter vergrößern.
 
@@ -140,7 +142,7 @@ legalPages:
       - Karten sind Bilder.
       - Angehängte PDF-Dateien und verlinkte Websites können eigene Barrieren haben.
 
-      Wenn etwas schwer zu lesen oder zu bedienen ist, sagen Sie es uns bitte. Sie erhalten die Information dann auf anderem Weg: townhall@ammerbrook.example.org oder +49 9999 1000.
+      Wenn etwas schwer zu lesen oder zu bedienen ist, sagen Sie es uns bitte. Sie erhalten die Information dann auf anderem Weg: townhall@ammerbrook.example.org oder 0555 0100.
   account-deletion:
     en: |
       To delete your Belfry account in the app:
