@@ -1,6 +1,7 @@
 import type { PlatformAdapters } from './platform/PlatformAdapters';
 import type { PushGateway } from './services/push/PushGateway';
 import { createBoard, type Board } from './stores/board/createBoard';
+import { createCompose, type Compose } from './stores/compose/createCompose';
 import { createCore, type Core, type CoreOptions } from './stores/createCore';
 import { createRuntime, type Runtime } from './stores/createRuntime';
 import { createDirectory, type Directory } from './stores/directory/createDirectory';
@@ -22,6 +23,7 @@ export interface ContainerOptions extends CoreOptions {
 export interface Container extends Core, Runtime {
   news: News;
   board: Board;
+  compose: Compose;
   directory: Directory;
   waste: Waste;
   notifications: Notifications;
@@ -33,6 +35,7 @@ export function createContainer(adapters: PlatformAdapters, options: ContainerOp
   const core = createCore(adapters, options);
   const news = createNews(core);
   const board = createBoard(core);
+  const compose = createCompose(core, board);
   const directory = createDirectory(core);
   const waste = createWaste(core);
   const notifications = createNotifications(core, { news, waste }, options.pushGateway);
@@ -44,6 +47,7 @@ export function createContainer(adapters: PlatformAdapters, options: ContainerOp
     ...createRuntime(core),
     news,
     board,
+    compose,
     notifications,
     profile,
     directory,

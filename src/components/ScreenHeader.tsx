@@ -43,7 +43,6 @@ export function ScreenHeader({
         />
       </View>
       <View style={styles.texts}>
-        {' '}
         <Text
           role="heading"
           variant="heading"

@@ -2,6 +2,7 @@ import type { FeatureRoutes } from '../types';
 import { authRoutes } from './auth';
 import { boardRoutes } from './board';
 import { browserRoutes } from './browser';
+import { composeRoutes } from './compose';
 import { directoryRoutes } from './directory';
 import { manageRoutes } from './manage';
 import { newsRoutes } from './news';
@@ -11,6 +12,7 @@ import { profileRoutes } from './profile';
 export const features: FeatureRoutes[] = [
   newsRoutes,
   boardRoutes,
+  composeRoutes,
   directoryRoutes,
   manageRoutes,
   profileRoutes,

@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 import { useBoardSync } from '../../hooks/useBoardSync';
 import { useContainer } from '../../hooks/useContainer';
+import { ComposeButton } from './ComposeButton';
 import { Feed } from './feed/Feed';
 import { FeedSearch } from './feed/FeedSearch';
 import { TopicChips } from './feed/TopicChips';
@@ -47,6 +48,7 @@ export function BoardScreen(): ReactElement {
         <TopicChips />
       </TabHeader>
       <Feed />
+      <ComposeButton />
     </Screen>
   );
 }

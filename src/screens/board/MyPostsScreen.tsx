@@ -8,12 +8,14 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { ownPostsQuery } from '../../domain/postQuery';
 import { useBoardSync } from '../../hooks/useBoardSync';
 import { useContainer } from '../../hooks/useContainer';
+import { useOpenCompose } from '../../hooks/useOpenCompose';
 import { PostList } from './PostList';
 
 export function MyPostsScreen(): ReactElement {
   const { t } = useTranslation();
   const { posts, refreshList } = useContainer().board;
   const list = useStore(posts, state => state.getList(ownPostsQuery));
+  const openCompose = useOpenCompose();
   useBoardSync(useCallback(() => refreshList(ownPostsQuery), [refreshList]));
 
   return (
@@ -28,6 +30,11 @@ export function MyPostsScreen(): ReactElement {
             tone="violet"
             title={t('board.myPosts.emptyTitle')}
             message={t('board.myPosts.emptyMessage')}
+            action={{
+              variant: 'primary',
+              label: t('board.writePost'),
+              onPress: () => openCompose(),
+            }}
           />
         }
       />

@@ -6,10 +6,13 @@ import { categoryStyles } from '../../../components/Post/postStyles';
 import { isRefined, type FeedFilter } from '../../../domain/postQuery';
 import { useContainer } from '../../../hooks/useContainer';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useOpenCompose } from '../../../hooks/useOpenCompose';
 
 export function FeedEmptyState({ filter }: { filter: FeedFilter }): ReactElement {
   const { t } = useTranslation();
+  const openCompose = useOpenCompose();
   const { category } = filter;
+  const action = { label: t('board.writePost'), onPress: () => openCompose(category) };
 
   if (isRefined(filter)) {
     return <NoMatchesState filter={filter} />;
@@ -20,6 +23,7 @@ export function FeedEmptyState({ filter }: { filter: FeedFilter }): ReactElement
         icon="bulletin-board"
         title={t('board.empty.title')}
         message={t('board.empty.message')}
+        action={action}
       />
     );
   }
@@ -28,6 +32,7 @@ export function FeedEmptyState({ filter }: { filter: FeedFilter }): ReactElement
       {...categoryStyles[category]}
       title={t(`board.categories.${category}.emptyTitle`)}
       message={t(`board.categories.${category}.emptyMessage`)}
+      action={action}
     />
   );
 }
