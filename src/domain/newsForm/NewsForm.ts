@@ -87,7 +87,8 @@ export function toNewsForm(item: NewsItem | undefined, timeZone: TimeZone): News
   const toWallClock = (instant: string | undefined): WallClock | undefined =>
     instant ? timeZone.toWallClock(instant) : undefined;
   // An item that has been published keeps its date, which is not a schedule.
-  const hasOwnDate = item.status !== 'scheduled' && item.firstPublishedAt !== undefined;
+  const hasOwnDate =
+    item.status === 'published' || (item.status === 'draft' && item.firstPublishedAt !== undefined);
   const publishAt = hasOwnDate ? undefined : toWallClock(item.publishAt);
 
   return {
