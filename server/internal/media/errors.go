@@ -17,6 +17,7 @@ var (
 	ErrUploadIncomplete    = apperror.New(apperror.Invalid, "upload_incomplete")
 	ErrNotAttachable       = apperror.New(apperror.Invalid, "media_not_attachable")
 	ErrStorageFull         = apperror.New(apperror.Unavailable, "storage_full")
+	ErrConversionQueueFull = apperror.New(apperror.Unavailable, "conversion_queue_full")
 )
 
 func newLimitError(kind apperror.Kind, code apperror.Code, limit int) *apperror.Error {

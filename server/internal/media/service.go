@@ -13,7 +13,11 @@ import (
 	"belfry/server/internal/clock"
 )
 
-const maxParallelVideoCount = 2
+const (
+	maxParallelVideoCount = 2
+	// maxQueuedConversionCount is about what a small server converts within the app's timeout.
+	maxQueuedConversionCount = 32
+)
 
 // Settings configures a Service.
 type Settings struct {
@@ -37,6 +41,8 @@ type Service struct {
 	// pixelBudget bounds memory use: a decoded image takes up to 8 bytes for each pixel.
 	pixelBudget *semaphore.Weighted
 	videoSlots  *semaphore.Weighted
+	// conversionQueue counts the uploads that hold or wait for pixelBudget or videoSlots.
+	conversionQueue *semaphore.Weighted
 }
 
 // NewService creates settings.Directory if it is missing.
@@ -58,6 +64,7 @@ func NewService(db *gorm.DB, now clock.Clock, settings Settings, requestTranscod
 		onTranscoded:     func(context.Context, uuid.UUID) error { return nil },
 		pixelBudget:      semaphore.NewWeighted(maxPixelCount),
 		videoSlots:       semaphore.NewWeighted(maxParallelVideoCount),
+		conversionQueue:  semaphore.NewWeighted(maxQueuedConversionCount),
 	}, nil
 }
 

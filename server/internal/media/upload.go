@@ -126,13 +126,16 @@ func describeReadError(err error) error {
 }
 
 func (s *Service) convert(ctx context.Context, dir directory, detected format, file *File) error {
-	switch file.Type {
-	case TypeImage:
-		return s.convertImage(ctx, dir, file)
-	case TypeVideo:
-		return s.prepareVideo(ctx, dir, detected.muxer, file)
-	default:
+	if file.Type == TypeDocument {
 		file.Status = StatusReady
 		return os.Rename(dir.getPath(variantUpload), dir.getPath(variantDocument))
 	}
+	if !s.conversionQueue.TryAcquire(1) {
+		return ErrConversionQueueFull
+	}
+	defer s.conversionQueue.Release(1)
+	if file.Type == TypeImage {
+		return s.convertImage(ctx, dir, file)
+	}
+	return s.prepareVideo(ctx, dir, detected.muxer, file)
 }

@@ -7,7 +7,11 @@ import (
 	"fmt"
 	"image/png"
 	"os"
+	"time"
 )
+
+// preparationTimeout keeps a file that stalls ffmpeg from occupying a slot.
+const preparationTimeout = time.Minute
 
 // prepareVideo replaces the upload in dir by a source without metadata and its thumbnails.
 func (s *Service) prepareVideo(ctx context.Context, dir directory, muxer string, file *File) error {
@@ -15,6 +19,8 @@ func (s *Service) prepareVideo(ctx context.Context, dir directory, muxer string,
 		return fmt.Errorf("wait for video preparation: %w", err)
 	}
 	defer s.videoSlots.Release(1)
+	ctx, cancel := context.WithTimeout(ctx, preparationTimeout)
+	defer cancel()
 
 	info, err := stripVideo(ctx, dir, muxer)
 	if err == nil {

@@ -11,3 +11,4 @@ error.video_unreadable: Dieses Video ist beschädigt oder lässt sich nicht absp
 error.upload_incomplete: Die Datei ist nicht vollständig angekommen. Bitte versuchen Sie es erneut.
 error.media_not_attachable: Ein Bild oder eine Datei ist nicht mehr verfügbar. Bitte fügen Sie es erneut hinzu.
 error.storage_full: Auf dem Server des Rathauses ist gerade kein Platz für neue Dateien. Bitte versuchen Sie es später erneut.
+error.conversion_queue_full: Gerade werden sehr viele Bilder und Videos gesendet. Bitte versuchen Sie es in einer Minute erneut.

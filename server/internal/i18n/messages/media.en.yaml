@@ -11,3 +11,4 @@ error.video_unreadable: This video is damaged or cannot be played. Please choose
 error.upload_incomplete: The file did not arrive completely. Please try again.
 error.media_not_attachable: A picture or file is no longer available. Please add it again.
 error.storage_full: The town hall's server has no room for new files right now. Please try again later.
+error.conversion_queue_full: Many pictures and videos are being sent right now. Please try again in a minute.
