@@ -48,7 +48,8 @@ paths:
       tags: [account]
       summary: Mail a sign-in code
       description: >-
-        The answer is the same whether or not an account exists.
+        The answer is the same whether or not an account exists. It is 503 `mail_unavailable` while
+        an earlier code waits for an SMTP server that cannot be reached.
       requestBody:
         required: true
         content:
@@ -325,11 +326,13 @@ paths:
       tags: [news]
       summary: Replace a news item
       description: >-
-        Answers 409 `version_conflict` when `version` is not the stored one.
+        Answers 409 `version_conflict` when `version` is not the stored one. A retry with the same
+        `Idempotency-Key` is not a conflict: it changes nothing and returns the stored item.
       security: [{ bearerAuth: [] }]
       x-role: editor
       parameters:
         - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
         required: true
         content:
@@ -1412,11 +1415,10 @@ components:
         width: { type: integer }
         height: { type: integer }
         durationSec: { type: integer }
-        processing:
-          {
-            type: boolean,
-            description: 'True until a video has been transcoded and can be played.',
-          }
+        processing: { type: boolean, description: 'True while a video waits to be transcoded.' }
+        unplayable:
+          type: boolean
+          description: True if transcoding has failed for good. `url` then answers 404, and the thumbnails remain.
     Attachment:
       type: object
       additionalProperties: false

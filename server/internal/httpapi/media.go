@@ -107,6 +107,7 @@ func (h *Handlers) toMedia(file media.File) api.Media {
 	if file.Type == media.TypeVideo {
 		result.DurationSec = &file.DurationSec
 		result.Processing = new(file.Status == media.StatusProcessing)
+		result.Unplayable = nilIfZero(file.Status == media.StatusFailed)
 	}
 	return result
 }

@@ -22,12 +22,13 @@ func (s *Service) RemoveUnused(ctx context.Context) error {
 	for {
 		var ids []uuid.UUID
 		err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-			// A processing video is left for the next run, because ffmpeg may be writing to its directory.
+			// A video whose transcode is locked is left for the next run, because ffmpeg is writing to its directory.
 			err := tx.Model(&File{}).
 				Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate, Options: clause.LockingOptionsSkipLocked}).
 				Where("access = 'deleted' OR (access = 'unattached' AND (uploader_id IS NULL OR created_at <= ?))",
 					s.now().Add(-unattachedLifetime)).
-				Where("status <> ?", StatusProcessing).
+				Where("status <> ? OR EXISTS (SELECT FROM media_transcodes WHERE media_id = media.id FOR UPDATE SKIP LOCKED)",
+					StatusProcessing).
 				Limit(removalBatchSize).Pluck("id", &ids).Error
 			if err != nil || len(ids) == 0 {
 				return err

@@ -94,6 +94,10 @@ func encodeSource(ctx context.Context, dir directory) error {
 	if err != nil {
 		return err
 	}
+	// The ffmpeg of a killed server may still be writing. Unlinking its file keeps it out of the new one.
+	if err := os.RemoveAll(dir.getPath(variantVideo)); err != nil {
+		return err
+	}
 	if err := encodeH264(ctx, dir.getPath(variantSource), dir.getPath(variantVideo), info); err != nil {
 		return errors.Join(err, os.RemoveAll(dir.getPath(variantVideo)))
 	}

@@ -14,7 +14,7 @@ const signatureInterval = 15 * time.Minute
 
 // URLs are the absolute addresses of a file. A document has no thumbnails.
 type URLs struct {
-	// Full of a video answers 404 until the video is ready.
+	// Full of a video answers 404 unless the video is ready.
 	Full string
 	// Thumb keeps the aspect ratio and fills the width of a phone.
 	Thumb string

@@ -20,6 +20,11 @@ var statusColours = map[board.Status]string{
 	board.StatusRejected:   "slate",
 }
 
+var videoNotices = map[media.Status]string{
+	media.StatusProcessing: "board.page.video_processing",
+	media.StatusFailed:     "board.page.video_unplayable",
+}
+
 // PostPages serves the page behind a shared link to a post.
 type PostPages struct {
 	Site  Site
@@ -67,6 +72,11 @@ func (p PostPages) buildTitle(post board.Post) string {
 // IsPlayable reports whether the post has a video that has been transcoded.
 func (c postContent) IsPlayable() bool {
 	return c.Media.Type == media.TypeVideo && c.Media.Status == media.StatusReady
+}
+
+// GetVideoNotice returns the id of the message that says why a video cannot be played, or "".
+func (c postContent) GetVideoNotice() string {
+	return videoNotices[c.Media.Status]
 }
 
 // GetStatusColour returns the stylesheet's class for status.

@@ -70,3 +70,15 @@ func TestPostPage_AnswersAHiddenPostWithNotFound(t *testing.T) {
 
 	getPostPage(server, post).RequireStatus(http.StatusNotFound)
 }
+
+func TestPostPage_SaysThatAVideoIsUnplayable(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t)
+	post := server.SignIn(account.RoleResident).CreatePost(api.PostCategoryHelp, "Ladder")
+	require.NoError(t, server.DB.Exec("UPDATE media SET type = 'video', status = 'failed'").Error)
+
+	actual := string(getPostPage(server, post).RequireStatus(http.StatusOK).Body)
+
+	require.Contains(t, actual, "cannot be played")
+	require.NotContains(t, actual, "<video")
+}

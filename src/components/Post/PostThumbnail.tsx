@@ -6,6 +6,7 @@ import { useCachedUri } from '../../hooks/useCachedUri';
 import { useContainer } from '../../hooks/useContainer';
 import type { Media } from '../../services/api/generated';
 import { Picture } from '../Picture';
+import { findVideoNotice } from './findVideoNotice';
 import { VideoLabel } from './VideoLabel';
 
 export const THUMBNAIL_ASPECT_RATIO = 2;
@@ -14,14 +15,12 @@ export const THUMBNAIL_ASPECT_RATIO = 2;
 export function PostThumbnail({ media }: { media: Media }): ReactElement {
   const { t } = useTranslation();
   const uri = useCachedUri(useContainer().board.thumbnails, media.thumbUrl);
+  const notice = findVideoNotice(media);
   return (
     <View>
       <Picture uri={uri} aspectRatio={THUMBNAIL_ASPECT_RATIO} />
       {media.type === 'video' && (
-        <VideoLabel
-          icon={media.processing ? 'progress-clock' : 'play'}
-          text={t(media.processing ? 'post.media.preparing' : 'post.media.video')}
-        />
+        <VideoLabel icon={notice?.icon ?? 'play'} text={t(notice?.textKey ?? 'post.media.video')} />
       )}
     </View>
   );

@@ -20,6 +20,7 @@ export const post: typeof englishPost = {
     video: 'Video',
     play: 'Video abspielen',
     preparing: 'Das Video wird vorbereitet',
+    unplayable: 'Dieses Video lässt sich nicht abspielen',
     offline: 'Videos brauchen Internet',
     failed: 'Das Video startet nicht. Tippen Sie für einen neuen Versuch.',
   },

@@ -18,6 +18,7 @@ export const post = {
     video: 'Video',
     play: 'Play video',
     preparing: 'The video is being prepared',
+    unplayable: 'This video cannot be played',
     offline: 'Videos need an internet connection',
     failed: 'The video did not play. Tap to try again.',
   },

@@ -60,6 +60,15 @@ it('offers a video once it has been prepared', async () => {
   expect(await screen.findByRole('button', { name: 'Play video' })).toBeOnTheScreen();
 });
 
+it('does not offer a video that the server could not prepare', async () => {
+  const media = buildPostMedia({ type: 'video', unplayable: true });
+
+  await openPost(createPhone(), buildPost({ media }));
+
+  expect(screen.getByText('This video cannot be played')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Play video' })).toBeNull();
+});
+
 it('offers another attempt when a video fails', async () => {
   await openPost(createPhone(), buildPost({ media: buildPostMedia({ type: 'video' }) }));
   pressButton('Play video');

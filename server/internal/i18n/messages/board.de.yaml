@@ -43,6 +43,8 @@ board.csv.link: Link
 
 board.page.report_title: 'Meldung Nr. {{.Number}}: {{.Category}}'
 board.page.picture: Das Bild zu diesem Beitrag
+board.page.video_processing: Das Video wird vorbereitet.
+board.page.video_unplayable: Dieses Video konnte nicht vorbereitet werden und lässt sich nicht abspielen.
 board.page.hearts: Herzen
 board.page.location: Den Ort auf OpenStreetMap zeigen
 board.page.history: Verlauf

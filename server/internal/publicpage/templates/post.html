@@ -16,6 +16,9 @@
     {{- end}}
   </p>
   <h1>{{$.Title}}</h1>
+  {{- with .GetVideoNotice}}
+  <p class="notice slate">{{$.Site.Translate .}}</p>
+  {{- end}}
   {{- if .Withdrawn}}
   <p class="notice slate">{{$.Site.Translate "board.withdrawn"}}</p>
   {{- else}}

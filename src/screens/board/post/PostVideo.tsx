@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Picture } from '../../../components/Picture';
+import { findVideoNotice } from '../../../components/Post/findVideoNotice';
 import { VideoLabel } from '../../../components/Post/VideoLabel';
 import { Touchable } from '../../../components/Touchable';
 import { useCachedUri } from '../../../hooks/useCachedUri';
@@ -11,6 +12,8 @@ import { useContainer } from '../../../hooks/useContainer';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { Media } from '../../../services/api/generated';
 import { getMediaAspectRatio } from './getMediaAspectRatio';
+
+const OFFLINE_NOTICE = { icon: 'cloud-off-outline', textKey: 'post.media.offline' } as const;
 
 /** Loads nothing but the thumbnail until the resident starts the video. */
 export function PostVideo({ media }: { media: Media }): ReactElement {
@@ -37,14 +40,12 @@ export function PostVideo({ media }: { media: Media }): ReactElement {
   }
 
   const poster = <Picture uri={posterUri} aspectRatio={aspectRatio} />;
-  if (media.processing || !isOnline) {
+  const notice = isOnline ? findVideoNotice(media) : OFFLINE_NOTICE;
+  if (notice) {
     return (
       <View>
         {poster}
-        <VideoLabel
-          icon={isOnline ? 'progress-clock' : 'cloud-off-outline'}
-          text={t(isOnline ? 'post.media.preparing' : 'post.media.offline')}
-        />
+        <VideoLabel icon={notice.icon} text={t(notice.textKey)} />
       </View>
     );
   }
