@@ -68,3 +68,7 @@ export function createSessionStore({
 export function selectIsEditor({ user }: SessionState): boolean {
   return user?.role === 'editor' || user?.role === 'maintainer';
 }
+
+export function selectIsMaintainer({ user }: SessionState): boolean {
+  return user?.role === 'maintainer';
+}

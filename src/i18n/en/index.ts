@@ -2,6 +2,7 @@ export { auth } from './auth';
 export { board } from './board';
 export { common } from './common';
 export { compose } from './compose';
+export { curation } from './curation';
 export { dates } from './dates';
 export { manage } from './manage';
 export { map } from './map';

@@ -2,6 +2,7 @@ import type { FeatureRoutes } from '../types';
 import { authRoutes } from './auth';
 import { boardRoutes } from './board';
 import { browserRoutes } from './browser';
+import { curationRoutes } from './curation';
 import { composeRoutes } from './compose';
 import { directoryRoutes } from './directory';
 import { manageRoutes } from './manage';
@@ -15,6 +16,7 @@ export const features: FeatureRoutes[] = [
   composeRoutes,
   directoryRoutes,
   manageRoutes,
+  curationRoutes,
   profileRoutes,
   notificationRoutes,
   authRoutes,

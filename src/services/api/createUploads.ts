@@ -10,11 +10,13 @@ interface UploadOptions {
   mimeType: string;
   /** `fraction` runs from 0 to 1, and starts again on a retry. */
   onProgress?: (fraction: number) => void;
+  /** How long an attempt may go without progress, which includes waiting for the response. */
+  stallTimeoutMs?: number;
   signal?: AbortSignal;
 }
 
 /** Options to spread into a multipart call such as `api.uploadMedia`. */
-interface UploadRequest {
+export interface UploadRequest {
   body: FileUpload;
   bodySerializer: (body: unknown) => FormData;
   adapter: AxiosAdapter;
@@ -34,14 +36,14 @@ interface UploadsDependencies {
 
 export function createUploads({ api, files, httpAdapter }: UploadsDependencies): Uploads {
   return {
-    async prepareRequest({ fileName, mimeType, onProgress, signal }) {
+    async prepareRequest({ fileName, mimeType, onProgress, stallTimeoutMs, signal }) {
       // Renews an expired token first, so that the file is not transferred only to get a 401.
       await api.getMe({ signal });
       const file = await files.getUploadPart(fileName, mimeType);
       return {
         body: { file: file as unknown as FileUpload['file'] },
         bodySerializer: serializeParts,
-        adapter: withStallTimeout(httpAdapter ?? axios.getAdapter('xhr')),
+        adapter: withStallTimeout(httpAdapter ?? axios.getAdapter('xhr'), stallTimeoutMs),
         onUploadProgress: event => onProgress?.(event.progress ?? 0),
         signal,
       };
@@ -60,12 +62,12 @@ function serializeParts(body: unknown): FormData {
   return formData;
 }
 
-/** Fails an attempt after `REQUEST_TIMEOUT_MS` without progress, however long it takes in total. */
-function withStallTimeout(send: AxiosAdapter): AxiosAdapter {
+/** Fails an attempt after `timeoutMs` without progress, however long it takes in total. */
+function withStallTimeout(send: AxiosAdapter, timeoutMs = REQUEST_TIMEOUT_MS): AxiosAdapter {
   return async config => {
     const controller = new AbortController();
     const abort = (): void => controller.abort();
-    let timer = setTimeout(abort, REQUEST_TIMEOUT_MS);
+    let timer = setTimeout(abort, timeoutMs);
     config.signal?.addEventListener?.('abort', abort);
 
     try {
@@ -75,7 +77,7 @@ function withStallTimeout(send: AxiosAdapter): AxiosAdapter {
         signal: controller.signal,
         onUploadProgress(event) {
           clearTimeout(timer);
-          timer = setTimeout(abort, REQUEST_TIMEOUT_MS);
+          timer = setTimeout(abort, timeoutMs);
           config.onUploadProgress?.(event);
         },
       });

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '../../../components/Notice';
+import { SectionTitle } from '../../../components/SectionTitle';
+import { countOverwrites, type ImportReport } from '../../../domain/imports';
+import { ImportCountTiles } from './ImportCountTiles';
+
+export function PreviewOverview({ preview }: { preview: ImportReport }): ReactElement {
+  const { t } = useTranslation();
+  const overwriteCount = countOverwrites(preview);
+
+  return (
+    <>
+      <SectionTitle title={t('curation.import.preview')} />
+      <ImportCountTiles counts={preview.counts} />
+      {overwriteCount > 0 && (
+        <Notice
+          isAlert
+          tone="red"
+          icon="alert-outline"
+          title={t('curation.import.overwrite.title', { count: overwriteCount })}
+          message={t('curation.import.overwrite.message')}
+        />
+      )}
+    </>
+  );
+}

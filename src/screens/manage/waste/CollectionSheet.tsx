@@ -1,0 +1,120 @@
+import { useState, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components/Button';
+import { ChipRow } from '../../../components/ChipRow';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { DateTimeField } from '../../../components/Form/DateTimeField';
+import { Field } from '../../../components/Form/Field';
+import { FieldError } from '../../../components/Form/FieldError';
+import { useSubmit } from '../../../components/Form/useSubmit';
+import { useZodForm } from '../../../components/Form/useZodForm';
+import { Sheet } from '../../../components/Sheet';
+import { TextButton } from '../../../components/TextButton';
+import { wasteStyles } from '../../../components/wasteStyles';
+import { useContainer } from '../../../hooks/useContainer';
+import { useSheetAction } from '../../../hooks/useSheetAction';
+import { useTime } from '../../../hooks/useTime';
+import { useVillageNames } from '../../../hooks/useVillageNames';
+import type { WasteCollection } from '../../../services/api/generated';
+import { zWasteCollectionInput, zWasteType } from '../../../services/api/generated/zod.gen';
+
+/** A new collection has only its village. */
+export type EditedCollection = WasteCollection | Pick<WasteCollection, 'villageId'>;
+
+interface CollectionSheetProps {
+  collection: EditedCollection;
+  onClose: () => void;
+}
+
+export function CollectionSheet({ collection, onClose }: CollectionSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { now, timeZone, formatDate } = useTime();
+  const { curation, toasts } = useContainer();
+  const village = useVillageNames([collection.villageId]);
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+  const saved = 'id' in collection ? collection : undefined;
+
+  function finishEditing(message: string): void {
+    onClose();
+    toasts.getState().showSuccess(message);
+  }
+
+  const form = useZodForm(zWasteCollectionInput, {
+    villageId: collection.villageId,
+    date: saved?.date ?? '',
+    type: saved?.type ?? 'residual',
+  });
+  const type = useController({ control: form.control, name: 'type' }).field;
+  const { submit, isSubmitting, error } = useSubmit(form, async input => {
+    await curation.saveWasteCollection(saved?.id, input);
+    finishEditing(t('curation.waste.saved'));
+  });
+  const removal = useSheetAction(async (id: string) => {
+    await curation.deleteWasteCollection(id);
+    finishEditing(t('curation.waste.removed'));
+  });
+
+  if (saved && isConfirmingRemoval) {
+    return (
+      <ConfirmSheet
+        isOpen
+        isDestructive
+        title={t('curation.waste.removeQuestion')}
+        message={t('curation.waste.removeMessage', {
+          type: t(`waste.types.${saved.type}`),
+          date: formatDate(saved.date, 'weekdayAndDate'),
+          village,
+        })}
+        confirmLabel={t('curation.waste.remove')}
+        isBusy={removal.isRunning}
+        error={removal.error}
+        onConfirm={() => removal.run(saved.id)}
+        onClose={() => setIsConfirmingRemoval(false)}
+      />
+    );
+  }
+  return (
+    <Sheet
+      isOpen
+      title={t(saved ? 'curation.waste.editTitle' : 'curation.waste.addTitle', { village })}
+      onClose={onClose}
+      footer={
+        <>
+          {error && <FieldError message={error} />}
+          <Button label={t('common.save')} isBusy={isSubmitting} onPress={submit} />
+          {saved && (
+            <TextButton
+              icon="trash-can-outline"
+              color="red"
+              label={t('curation.waste.remove')}
+              onPress={() => setIsConfirmingRemoval(true)}
+            />
+          )}
+        </>
+      }
+    >
+      <DateTimeField
+        control={form.control}
+        name="date"
+        mode="date"
+        minimumDate={timeZone.toWallClock(now).date}
+        label={t('curation.waste.date')}
+      />
+      <Field label={t('curation.waste.type')}>
+        <ChipRow
+          wraps
+          label={t('curation.waste.type')}
+          options={zWasteType.options.map(value => ({
+            value,
+            label: t(`waste.types.${value}`),
+            ...wasteStyles[value],
+          }))}
+          value={type.value}
+          onChange={type.onChange}
+        />
+      </Field>
+    </Sheet>
+  );
+}
