@@ -7,6 +7,7 @@ import { projectDirectory } from './paths';
 import { waitUntil } from './waitUntil';
 
 export interface Service {
+  pid: number;
   /** Resolves with the end of the log when the process has ended, for whatever reason. */
   exited: Promise<string>;
   stop(signal?: NodeJS.Signals): Promise<void>;
@@ -60,6 +61,7 @@ export async function startService(options: ServiceOptions): Promise<Service> {
     return options.isReady();
   });
   return {
+    pid: child.pid!,
     exited,
     async stop(signal): Promise<void> {
       child.kill(signal);

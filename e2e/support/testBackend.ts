@@ -9,6 +9,7 @@ import { startServer, type ServerEnvironment } from '../../dev/backend/server';
 import { getRunVariable, type Storage } from './testRun';
 
 export interface TestBackend extends Backend {
+  getServerPid(): number;
   stopServer(): Promise<void>;
   /** Starts the stopped server again, on the same address and with the same data. */
   startServer(): Promise<void>;
@@ -30,7 +31,11 @@ function startRedis(port: number, logPath: string): Promise<Service> {
 }
 
 /** Starts the production server on `storage`, with a Redis and an inbox of its own. */
-export async function startTestBackend(storage: Storage, logPath: string): Promise<TestBackend> {
+export async function startTestBackend(
+  storage: Storage,
+  logPath: string,
+  settings: NodeJS.Dict<string> = {},
+): Promise<TestBackend> {
   const inbox = await startInbox();
   const redisPort = await findFreePort();
   const redis = await startRedis(redisPort, logPath);
@@ -44,12 +49,14 @@ export async function startTestBackend(storage: Storage, logPath: string): Promi
     LISTEN_ADDRESS: listenAddress,
     PUBLIC_URL: `http://${listenAddress}`,
     CORS_ORIGINS: getRunVariable('E2E_PREVIEW_URL'),
+    ...settings,
   };
   let server = await startServer(environment, logPath);
 
   return {
     environment,
     inbox,
+    getServerPid: () => server.pid,
     stopServer: () => server.stop(),
     async startServer(): Promise<void> {
       server = await startServer(environment, logPath);
