@@ -115,8 +115,9 @@ scene('profile-privacy-not-cached', async ({ app }) => {
 scene('profile-muted-authors', async ({ app, data }) => {
   const { api } = await data.getAccount('resident');
   for (const displayName of ['Sam Berg', 'Friederike von Lindenberg-Hohenstein']) {
-    const { user } = await data.createAccount({ displayName });
-    await api.muteUser({ path: { id: user.id } });
+    const author = await data.createAccount({ displayName });
+    await data.createPost({ author });
+    await api.muteUser({ path: { id: author.user.id } });
   }
   await launchSignedIn(app, data);
   await openProfileRow(app, app.t('profile.muted.title'));
