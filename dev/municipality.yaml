@@ -48,7 +48,7 @@ legalPages:
 
       When you read, the server sees your IP address. It uses the address for up to six hours to limit abuse, and does not write it to its log.
 
-      Once notifications are turned on or you sign in, we store for your phone:
+      Once a notification topic is on or you sign in, we store for your phone:
 
       - a random identifier, and whether it runs iOS or Android
       - your topics, village and language, and the account that is signed in
@@ -77,7 +77,7 @@ legalPages:
 
       Beim Lesen sieht der Server Ihre IP-Adresse. Er verwendet sie bis zu sechs Stunden, um Missbrauch zu begrenzen, und schreibt sie nicht in sein Protokoll.
 
-      Sobald Mitteilungen eingeschaltet sind oder Sie sich anmelden, speichern wir zu Ihrem Telefon:
+      Sobald ein Thema für Mitteilungen eingeschaltet ist oder Sie sich anmelden, speichern wir zu Ihrem Telefon:
 
       - eine zufällige Kennung und ob es mit iOS oder Android läuft
       - Ihre Themen, Ihren Ortsteil, Ihre Sprache und das angemeldete Konto

@@ -12,7 +12,7 @@ export const notifications: typeof english = {
     action: 'Themen wählen',
   },
   offer: {
-    title: 'Nichts mehr verpassen',
+    title: 'Immer informiert',
     message: 'Erhalten Sie Mitteilungen zu Nachrichten, Warnungen und am Abend vor der Müllabfuhr.',
     accept: 'Einschalten',
     dismiss: 'Nicht jetzt',

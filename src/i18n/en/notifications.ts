@@ -10,8 +10,8 @@ export const notifications = {
     action: 'Choose topics',
   },
   offer: {
-    title: 'Never miss a thing',
-    message: 'Get a notification for news, urgent alerts and the evening before bin day.',
+    title: 'Stay up to date',
+    message: 'Get news and urgent alerts, and a reminder the evening before bin day.',
     accept: 'Notify me',
     dismiss: 'Not now',
     enabled: 'Notifications are on. Choose your topics in Profile.',

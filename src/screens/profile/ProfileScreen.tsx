@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type ScrollView } from 'react-native';
+import type { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ListGroup } from '../../components/ListGroup';
@@ -9,7 +9,9 @@ import { Screen } from '../../components/Screen';
 import { ScreenContent } from '../../components/ScreenContent';
 import { TabHeader } from '../../components/TabHeader';
 import { useContainer } from '../../hooks/useContainer';
-import { spacing } from '../../theme';
+import { useIsScrolled } from '../../hooks/useIsScrolled';
+import type { User } from '../../services/api/generated';
+import { createStyles, spacing } from '../../theme';
 import { AccountCard } from './AccountCard';
 import { AccountSection } from './AccountSection';
 import { AppSection } from './AppSection';
@@ -23,29 +25,45 @@ import { VillageRow } from './VillageRow';
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const user = useStore(useContainer().session, state => state.user);
-  const scrollRef = useRef<ScrollView>(null);
-  useScrollToTop(scrollRef);
 
   return (
     <Screen testID="profile">
       <TabHeader title={t('common.tabs.profile')} />
       {/* The key returns the view to its top after signing in or out. */}
-      <ScreenContent key={user?.id} ref={scrollRef} contentContainerStyle={styles.content}>
-        {user ? <AccountCard user={user} /> : <SignInCard />}
-        {user?.blocked && <BlockedNotice reason={user.blockReason} />}
-        <ListGroup>
-          {user && <MyPostsRow />}
-          <VillageRow />
-        </ListGroup>
-        <NotificationSection />
-        <AppSection />
-        <InformationSection />
-        {user && <AccountSection />}
-      </ScreenContent>
+      <ProfileContent key={user?.id} user={user} />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
+function ProfileContent({ user }: { user: User | undefined }): ReactElement {
+  const styles = useStyles();
+  const { isScrolled, scrollProps } = useIsScrolled(spacing.xs);
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
+
+  return (
+    <ScreenContent
+      ref={scrollRef}
+      style={[styles.scroll, isScrolled && styles.scrolled]}
+      contentContainerStyle={styles.content}
+      {...scrollProps}
+    >
+      {user ? <AccountCard user={user} /> : <SignInCard />}
+      {user?.blocked && <BlockedNotice reason={user.blockReason} />}
+      <ListGroup>
+        {user && <MyPostsRow />}
+        <VillageRow />
+      </ListGroup>
+      <NotificationSection />
+      <AppSection />
+      <InformationSection />
+      {user && <AccountSection />}
+    </ScreenContent>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  scroll: { borderTopWidth: 1, borderTopColor: colors.background },
+  scrolled: { borderTopColor: colors.border },
   content: { paddingTop: spacing.xs },
-});
+}));

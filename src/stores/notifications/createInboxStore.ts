@@ -59,7 +59,10 @@ export function createInboxStore({ adapters, lifecycle, persistence }: Core): In
       },
       markRead: target =>
         markEntriesRead(get().entries.filter(entry => dequal(getPushTarget(entry), target))),
-      markAllRead: () => markEntriesRead(get().entries),
+      markAllRead() {
+        markEntriesRead(get().entries);
+        void adapters.notifier.dismiss([SUMMARY_ID]);
+      },
     };
   });
 
