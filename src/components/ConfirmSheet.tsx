@@ -34,6 +34,7 @@ export function ConfirmSheet({
       {...sheet}
       footer={
         <>
+          {error ? <Notice isAlert tone="red" message={error} /> : null}
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'danger' : 'primary'}
@@ -49,7 +50,6 @@ export function ConfirmSheet({
       }
     >
       <Text color="textSecondary">{message}</Text>
-      {error ? <Notice isAlert tone="red" message={error} /> : null}
     </Sheet>
   );
 }

@@ -13,7 +13,7 @@ export const notifications: typeof english = {
   },
   offer: {
     title: 'Immer informiert',
-    message: 'Erhalten Sie Mitteilungen zu Nachrichten, Warnungen und am Abend vor der Müllabfuhr.',
+    message: 'Erhalten Sie Aktuelles, Warnungen und eine Erinnerung an die Müllabfuhr.',
     accept: 'Einschalten',
     dismiss: 'Nicht jetzt',
     enabled: 'Mitteilungen sind eingeschaltet. Themen wählen Sie im Profil.',
@@ -26,7 +26,7 @@ export const notifications: typeof english = {
     action: 'Einstellungen öffnen',
   },
   channels: {
-    news: 'Nachrichten',
+    news: 'Aktuelles',
     alerts: 'Warnungen',
     waste: 'Abfuhrtermine',
     replies: 'Antworten auf meine Beiträge',

@@ -55,7 +55,7 @@ export const profile: typeof english = {
   },
   muted: {
     title: 'Stumm\u00ADgeschaltete Personen',
-    message: 'Sie sehen keine Beiträge dieser Personen. Sie erfahren nichts davon.',
+    message: 'Sie sehen keine Beiträge dieser Personen. Die Personen erfahren nichts davon.',
     action: 'Aufheben',
     actionLabel: 'Stummschaltung von {{name}} aufheben',
     done: 'Sie sehen wieder Beiträge von {{name}}',

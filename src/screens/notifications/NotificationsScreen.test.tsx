@@ -28,6 +28,13 @@ it('opens the item of a tap that launched the app', async () => {
   expect(await screen.findByRole('heading', { name: item.title })).toBeVisible();
 });
 
+it('opens the waste calendar from a reminder', async () => {
+  const phone = createPhone();
+  phone.adapters.notifier.press({ screen: 'waste' });
+  await launchApp(phone);
+  expect(await screen.findByText('Where do you live?')).toBeVisible();
+});
+
 it('opens an item from the list behind the bell', async () => {
   const { gateway, phone } = createPhoneWithFakeGateway();
   await launchApp(phone);
