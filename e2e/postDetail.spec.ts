@@ -1,5 +1,5 @@
 import { renderVideo } from '../dev/demo/renderVideo';
-import { expectCards, getCard, openBoard } from './support/board';
+import { expectCards, getCard, openBoard, openMyPosts } from './support/board';
 import { expect, test } from './support/test';
 
 test('an own post of 25 hours can be deleted but not edited', async ({ app, data }) => {
@@ -88,6 +88,23 @@ test('flagging a post can mute its author', async ({ app, data }) => {
   await expectCards(app, ['Ladder to lend']);
   const { data: queue } = await (await data.getAccount('editor')).api.listFlaggedPosts();
   expect(queue.items).toMatchObject([{ flags: [{ reason: 'spam', note: 'Posted twice' }] }]);
+});
+
+test('the author finds a hidden post and its reason under "My posts"', async ({ app, data }) => {
+  const author = await data.createAccount();
+  const { id } = await data.createPost({ author, text: 'Car for sale' });
+  await data.createPost({ text: 'Ladder to lend' });
+  const { api } = await data.getAccount('editor');
+  await api.setPostVisibility({
+    path: { id },
+    body: { visibility: 'hidden', reason: 'No sales.' },
+  });
+
+  await openMyPosts(app, author);
+  await expectCards(app, ['Car for sale']);
+  await app.getByText('Car for sale').click();
+
+  await expect(app.getByText('Reason: No sales.')).toBeVisible();
 });
 
 test('a video plays once the server has prepared it', async ({ app, data }) => {

@@ -2,6 +2,7 @@ import type { App } from '../support/App';
 import {
   getCard,
   openBoard,
+  openMyPosts,
   searchPosts,
   selectBoardTab,
   selectStatus,
@@ -50,6 +51,11 @@ scene('board-map-empty', async ({ app }) => {
   await openBoard(app);
   await openMap(app);
   await expect(app.getByRole('heading', app.t('board.map.emptyTitle'))).toBeVisible();
+});
+
+scene('my-posts-empty', async ({ app, data }) => {
+  await openMyPosts(app, await data.createAccount());
+  await expect(app.getByRole('heading', app.t('board.myPosts.emptyTitle'))).toBeVisible();
 });
 
 scene.describe(() => {
@@ -103,6 +109,11 @@ scene.describe(() => {
     await waitUntilBoardIsCached(app);
     await app.goOffline();
     await expect(app.getByRole('alert')).toBeVisible();
+  });
+
+  scene('my-posts', async ({ app, data }) => {
+    await openMyPosts(app, await data.getAccount('resident'));
+    await expect(app.getByRole('article').first()).toBeVisible();
   });
 
   scene('board-map-choice', async ({ app, data }) => {

@@ -1,5 +1,6 @@
 import type { Locator } from 'playwright/test';
 
+import type { Account } from '../../dev/backend/accounts';
 import type { PostCategory, ReportStatus } from '../../src/services/api/generated';
 import type { App } from './App';
 import { expect } from './test';
@@ -11,6 +12,12 @@ export async function openBoard(app: App, options?: Parameters<App['launch']>[0]
 
 export async function selectBoardTab(app: App): Promise<void> {
   await app.getByRole('tab', app.t('common.tabs.board')).click();
+}
+
+export async function openMyPosts(app: App, account: Account): Promise<void> {
+  await app.launch({ account });
+  await app.getByRole('tab', app.t('common.tabs.profile')).click();
+  await app.getByRole('button', app.t('board.myPosts.title')).click();
 }
 
 export async function selectTopic(app: App, category?: PostCategory): Promise<void> {

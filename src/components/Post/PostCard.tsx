@@ -60,7 +60,7 @@ export const PostCard = memo(function PostCard({ id }: { id: string }): ReactEle
 });
 
 const styles = StyleSheet.create({
-  item: { paddingTop: spacing.md, paddingHorizontal: spacing.gutter },
+  item: { paddingTop: spacing.md },
   byline: { paddingVertical: spacing.md, paddingHorizontal: 14 },
   text: { paddingHorizontal: 14 },
   textBelowPicture: { marginTop: spacing.md },

@@ -39,7 +39,7 @@ function PostCardSkeleton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.md, paddingTop: spacing.md, paddingHorizontal: spacing.gutter },
+  list: { gap: spacing.md, paddingTop: spacing.md },
   byline: {
     flexDirection: 'row',
     gap: spacing.md,

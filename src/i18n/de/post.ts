@@ -87,7 +87,7 @@ export const post: typeof englishPost = {
     done: 'Danke. Das Rathaus sieht sich den Beitrag an.',
   },
   mute: {
-    action: 'Person stummschalten',
+    action: 'Stummschalten',
     option: '{{name}} stummschalten',
     description: 'Sie sehen keine Beiträge dieser Person mehr',
     title: '{{name}} stummschalten?',

@@ -1,6 +1,6 @@
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { StyleSheet, type ScrollViewProps } from 'react-native';
 
 import { PagedList } from '../../components/PagedList';
 import { PostCard } from '../../components/Post/PostCard';
@@ -51,7 +51,7 @@ export function PostList({
         </>
       }
       skeleton={<PostListSkeleton />}
-      emptyState={<View style={styles.emptyState}>{emptyState}</View>}
+      emptyState={emptyState}
       contentContainerStyle={styles.content}
       onRefresh={() => refreshList(query)}
       onLoadMore={() => posts.getState().loadMore(query)}
@@ -61,6 +61,5 @@ export function PostList({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: END_PADDING },
-  emptyState: { flexGrow: 1, paddingHorizontal: spacing.gutter },
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: END_PADDING },
 });

@@ -22,5 +22,5 @@ export function PostsOfflineBanner({ list }: { list: PagedListState }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  banner: { marginTop: spacing.md, marginHorizontal: spacing.gutter },
+  banner: { marginTop: spacing.md },
 });

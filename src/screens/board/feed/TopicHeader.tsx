@@ -81,7 +81,7 @@ function ReportFilters({ status, order }: ReportFilter): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.xs, paddingTop: spacing.md, paddingHorizontal: spacing.gutter },
+  header: { gap: spacing.xs, paddingTop: spacing.md },
   description: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   filters: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });
