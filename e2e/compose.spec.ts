@@ -1,10 +1,10 @@
 import { renderVideo } from '../dev/demo/renderVideo';
 import type { Post } from '../src/services/api/generated';
+import { openBoard, selectBoardTab, selectTopic } from './support/board';
 import {
   delayUploads,
   enterMessage,
   fillForm,
-  openBoard,
   openCompose,
   openForm,
   pickFromGallery,
@@ -48,7 +48,6 @@ test.describe('signed in', () => {
     app,
     secondApp,
   }) => {
-    await secondApp.launch();
     await openBoard(secondApp);
     await expect(secondApp.getByText('No posts yet')).toBeVisible();
     await openForm(app, 'jobs');
@@ -62,8 +61,8 @@ test.describe('signed in', () => {
   });
 
   test('the empty state of a topic opens Compose with that topic chosen', async ({ app }) => {
-    await openBoard(app);
-    await app.getByText('Jobs', { exact: true }).click();
+    await selectBoardTab(app);
+    await selectTopic(app, 'jobs');
 
     await pressButton(app, 'Write a post');
 
@@ -242,7 +241,7 @@ test.describe('signed in', () => {
   test('"+" does not cover the heart of the last card', async ({ app, data }) => {
     await data.createPost({ text: 'Oldest post' });
     await data.createPost();
-    await openBoard(app);
+    await selectBoardTab(app);
     await app.getByText('Oldest post').hover();
 
     await app.page.mouse.wheel(0, 5000);

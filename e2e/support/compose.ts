@@ -3,14 +3,11 @@ import { expect } from 'playwright/test';
 import { renderPicture } from '../../dev/demo/pictures';
 import type { Location, PostCategory } from '../../src/services/api/generated';
 import type { App } from './App';
+import { selectBoardTab } from './board';
 
 export const schoolLane: Location = { lat: 49.6184, lng: 10.4172 };
 /** 50 m north of `schoolLane`. */
 export const schoolGate: Location = { lat: 49.61885, lng: 10.4172 };
-
-export async function openBoard(app: App): Promise<void> {
-  await app.getByRole('tab', app.t('common.tabs.board')).click();
-}
 
 export async function pressButton(app: App, name: string): Promise<void> {
   await app.page.getByRole('button', { name, exact: true }).click();
@@ -18,7 +15,7 @@ export async function pressButton(app: App, name: string): Promise<void> {
 
 /** From any tab. */
 export async function openCompose(app: App): Promise<void> {
-  await openBoard(app);
+  await selectBoardTab(app);
   await pressButton(app, app.t('board.newPost'));
 }
 

@@ -30,24 +30,20 @@ export function SendingStep({ submission }: { submission: Submission }): ReactEl
   );
 
   return (
-    <FormScreen
-      testID="compose"
-      title={t('board.newPost')}
-      leading="close"
-      footer={
-        <Button
-          variant="secondary"
-          label={t('compose.sending.cancel')}
-          disabled={stage !== 'uploading'}
-          onPress={cancel}
-        />
-      }
-    >
+    <FormScreen testID="compose" title={t('board.newPost')} leading="close">
       <Card contentStyle={styles.progress}>
         <SubmissionProgress submission={submission} />
         <Text variant="caption" color="textMuted">
           {t('compose.sending.hint')}
         </Text>
+        {/* In the footer, the second tap of a double tap on "Post" would land on this button. */}
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('compose.sending.cancel')}
+          disabled={stage !== 'uploading'}
+          onPress={cancel}
+        />
       </Card>
       <Card isFlush>
         <MediaPreview media={draft.media} />
@@ -61,6 +57,6 @@ export function SendingStep({ submission }: { submission: Submission }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  progress: { gap: spacing.sm },
+  progress: { gap: spacing.md },
   post: { alignItems: 'flex-start', gap: spacing.md, padding: spacing.lg },
 });
