@@ -33,6 +33,8 @@ export const waste: typeof english = {
     title: 'Erinnerung',
     eveningBefore: 'Am Vorabend',
     eveningBeforeAt: 'Am Vorabend um {{time}}',
+    denied:
+      'Erinnerungen brauchen Mitteilungen. Erlauben Sie diese für Belfry in den Einstellungen.',
     tonight: 'Erinnerung heute um {{time}}',
   },
   feed: {

@@ -31,6 +31,7 @@ export const waste = {
     title: 'Remind me',
     eveningBefore: 'The evening before',
     eveningBeforeAt: 'The evening before, at {{time}}',
+    denied: 'Reminders need notifications. Allow them for Belfry in your phone’s settings.',
     tonight: 'reminder tonight at {{time}}',
   },
   feed: {

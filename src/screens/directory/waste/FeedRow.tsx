@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet } from '../../../components/ActionSheet';
+import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
+import { Sheet } from '../../../components/Sheet';
 import { useContainer } from '../../../hooks/useContainer';
 import { useMunicipality } from '../../../hooks/useMunicipality';
 import { useOpenExternally } from '../../../hooks/useOpenExternally';
@@ -17,6 +18,11 @@ export function FeedRow({ village }: { village: Village }): ReactElement {
   const url = `${useMunicipality()?.publicUrl}/feeds/waste/${encodeURIComponent(village.id)}.ics`;
   const title = t('waste.feed.shareTitle', { village: village.name });
 
+  function openFeed(): void {
+    setIsOpen(false);
+    void openExternally(url);
+  }
+
   return (
     <>
       <ListRow
@@ -26,25 +32,25 @@ export function FeedRow({ village }: { village: Village }): ReactElement {
         subtitle={t('waste.feed.subtitle', { village: village.name })}
         onPress={() => setIsOpen(true)}
       />
-      <ActionSheet
-        isOpen={isOpen}
-        title={t('waste.feed.title')}
-        onClose={() => setIsOpen(false)}
-        actions={[
-          {
-            icon: 'calendar-plus',
-            title: t('waste.feed.open'),
-            subtitle: t('waste.feed.openHint'),
-            onPress: () => openExternally(url),
-          },
-          {
-            icon: 'share-variant-outline',
-            title: t('waste.feed.share'),
-            subtitle: t('waste.feed.shareHint'),
-            onPress: () => share.shareText({ title, message: title, url }),
-          },
-        ]}
-      />
+      <Sheet isOpen={isOpen} title={t('waste.feed.title')} onClose={() => setIsOpen(false)}>
+        <ListGroup>
+          <ListRow
+            icon="calendar-plus"
+            tone="violet"
+            title={t('waste.feed.open')}
+            subtitle={t('waste.feed.openHint')}
+            onPress={openFeed}
+          />
+          {/* The sheet stays open: iOS cannot present the share sheet over a closing modal. */}
+          <ListRow
+            icon="share-variant-outline"
+            tone="blue"
+            title={t('waste.feed.share')}
+            subtitle={t('waste.feed.shareHint')}
+            onPress={() => share.shareText({ title, message: title, url })}
+          />
+        </ListGroup>
+      </Sheet>
     </>
   );
 }

@@ -7,8 +7,16 @@ import { useWasteReminderTime } from '../../../hooks/useWasteReminderTime';
 
 export function ReminderRow(): ReactElement {
   const { t } = useTranslation();
-  const { notifications } = useContainer();
+  const { notifications, toasts } = useContainer();
   const time = useWasteReminderTime();
+
+  async function setEnabled(isEnabled: boolean): Promise<void> {
+    await notifications.setTopicEnabled('waste', isEnabled);
+    if (isEnabled && notifications.preferences.getState().permission !== 'granted') {
+      toasts.getState().showInfo(t('waste.reminder.denied'));
+    }
+  }
+
   return (
     <SwitchRow
       icon="bell-outline"
@@ -17,7 +25,7 @@ export function ReminderRow(): ReactElement {
         time ? t('waste.reminder.eveningBeforeAt', { time }) : t('waste.reminder.eveningBefore')
       }
       value={time !== undefined}
-      onChange={isEnabled => notifications.setTopicEnabled('waste', isEnabled)}
+      onChange={setEnabled}
     />
   );
 }
