@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -33,7 +33,8 @@ export function ServiceScreen(): ReactElement {
   useScrollToTop(listRef);
 
   const [searchText, setSearchText] = useState('');
-  const search = searchText.trim();
+  // The typed letter is painted before its results.
+  const search = useDeferredValue(searchText.trim());
   const rows = useSearchRows(search);
 
   function renderOverview(): ReactElement {
