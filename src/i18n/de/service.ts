@@ -5,6 +5,7 @@ export const service: typeof english = {
   subtitle: 'Was suchen Sie?',
   search: 'Service durchsuchen',
   searchPlaceholder: 'Bäcker, Ausweis, Arzt …',
+  shortSearchPlaceholder: 'Suchen',
   resultCount_one: '{{count}} Treffer',
   resultCount_other: '{{count}} Treffer',
   offline: 'Gespeichert {{moment}}',

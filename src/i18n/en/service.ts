@@ -3,6 +3,7 @@ export const service = {
   subtitle: 'What do you need?',
   search: 'Search services',
   searchPlaceholder: 'Bakery, passport, doctor…',
+  shortSearchPlaceholder: 'Search',
   resultCount_one: '{{count}} result',
   resultCount_other: '{{count}} results',
   offline: 'Showing what was saved {{moment}}',

@@ -13,7 +13,7 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { StatusBarCover } from '../../components/StatusBarCover';
 import { useIsScrolled } from '../../hooks/useIsScrolled';
 import { zSearchText } from '../../services/api/generated/zod.gen';
-import { spacing } from '../../theme';
+import { spacing, useTheme } from '../../theme';
 import { CategoryGrid, CategoryGridSkeleton } from './home/CategoryGrid';
 import { NextCollectionRow } from './home/NextCollectionRow';
 import { useSearchRows } from './home/useSearchRows';
@@ -26,6 +26,7 @@ import { useRefreshPortal } from './useRefreshPortal';
 
 export function ServiceScreen(): ReactElement {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const directory = useDirectory();
   const refreshPortal = useRefreshPortal();
   const { isScrolled, scrollProps } = useIsScrolled(spacing.lg);
@@ -77,7 +78,9 @@ export function ServiceScreen(): ReactElement {
       >
         <SearchField
           label={t('service.search')}
-          placeholder={t('service.searchPlaceholder')}
+          placeholder={t(
+            isLargeText ? 'service.shortSearchPlaceholder' : 'service.searchPlaceholder',
+          )}
           value={searchText}
           onChangeText={setSearchText}
           maxLength={zSearchText.maxLength ?? undefined}

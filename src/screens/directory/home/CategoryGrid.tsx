@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconCircle } from '../../../components/IconCircle';
+import { ListGroup } from '../../../components/ListGroup';
+import { ListRow } from '../../../components/ListRow';
 import { Skeleton, SkeletonBlock, SkeletonLine } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
@@ -23,6 +25,22 @@ export function CategoryGrid({ categories }: { categories: Category[] }): ReactE
     useWindowDimensions().width - 2 * GRID_MARGIN,
     typography.captionBold.fontSize,
   );
+
+  if (columnCount === 1) {
+    return (
+      <ListGroup>
+        {categories.map(category => (
+          <ListRow
+            key={category.id}
+            leading={<IconCircle icon={category.icon} tone={category.color} />}
+            title={category.title}
+            trailing={null}
+            onPress={() => openCategory(category)}
+          />
+        ))}
+      </ListGroup>
+    );
+  }
 
   return (
     <View style={styles.grid}>
