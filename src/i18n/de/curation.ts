@@ -175,7 +175,7 @@ export const curation: typeof english = {
       message:
         'Importieren Sie die Kalenderdatei Ihres Entsorgers oder tragen Sie einzelne Termine ein.',
     },
-    add: 'Termin',
+    add: 'Neuer Termin',
     addTitle: 'Neuer Termin in {{village}}',
     editTitle: 'Termin in {{village}} ändern',
     date: 'Datum',
@@ -189,6 +189,7 @@ export const curation: typeof english = {
   import: {
     open: 'Importieren',
     pick: 'Datei wählen',
+    replace: 'Ändern',
     pickAnother: 'Andere Datei wählen',
     safety:
       'Sie sehen eine Vorschau, bevor sich etwas ändert. Ein Import entfernt nie, was in der Datei fehlt.',

@@ -184,6 +184,7 @@ export const curation = {
   import: {
     open: 'Import a file',
     pick: 'Choose a file',
+    replace: 'Change',
     pickAnother: 'Choose another file',
     safety:
       'You see a preview before anything changes. An import never removes what the file leaves out.',

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PagedList } from '../../../components/PagedList';
@@ -31,6 +32,7 @@ export function GroupedList<Item extends { id: string }>({
   header,
   emptyState,
 }: GroupedListProps<Item>): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const rows = sections.flatMap(({ title, items }): Row<Item>[] => [
     { type: 'title', key: `title:${items[0]?.id}`, title },
@@ -74,6 +76,7 @@ export function GroupedList<Item extends { id: string }>({
         </View>
       }
       emptyState={emptyState}
+      offlineMessage={t('manage.offline')}
       contentContainerStyle={styles.content}
     />
   );

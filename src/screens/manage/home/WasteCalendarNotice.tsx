@@ -26,6 +26,7 @@ export function WasteCalendarNotice({ lastDate }: { lastDate: string }): ReactEl
       message={t('curation.home.lastDate', { date: formatDate(lastDate, 'dayAndMonth') })}
     >
       <TextButton
+        icon="plus"
         color={tone}
         label={t('curation.home.addDates')}
         onPress={() => navigation.navigate('ManagedWaste')}

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { IconButton } from '../../../components/IconButton';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
+import { TextButton } from '../../../components/TextButton';
 import type { PickedFile } from '../../../platform/Pickers';
 import type { ImportEncoding } from '../../../services/api/generated';
+import { spacing } from '../../../theme';
 import { formatFileSize } from '../../../utils/formatFileSize';
 
 interface PickedFileRowProps {
@@ -21,19 +23,20 @@ export function PickedFileRow({ file, encoding, onReplace }: PickedFileRowProps)
   return (
     <ListGroup>
       <ListRow
-        icon="file-document-outline"
-        tone="slate"
         title={file.fileName}
         subtitle={encoding === 'utf-8' ? size : `${size} · ${t('curation.import.windowsText')}`}
         control={
-          <IconButton
-            icon="file-replace-outline"
-            color="link"
-            label={t('curation.import.pickAnother')}
+          <TextButton
+            label={t('curation.import.replace')}
             onPress={onReplace}
+            style={styles.button}
           />
         }
       />
     </ListGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { paddingHorizontal: spacing.sm },
+});

@@ -1,0 +1,163 @@
+import type { App } from '../support/App';
+import { createCollection, getFutureDate, openCuration, pickDate } from '../support/curation';
+import { getButton, openManage } from '../support/manage';
+import { scene } from '../support/scene';
+import { expect } from '../support/test';
+import type { TestData } from '../support/TestData';
+
+const FULL_DIRECTORY_URL = '**/directory?includePast=true';
+
+async function openBakery(app: App, data: TestData): Promise<void> {
+  const { centre } = (await data.publicApi.getMunicipality()).data;
+  await data.createEntry({
+    description: 'Bread, rolls and cakes from our own oven.',
+    address: 'School Lane 4, Ammerbrook',
+    location: centre,
+    openingHours: [1, 2, 3, 4, 5].flatMap(weekday => [
+      { weekday, open: '06:30', close: '12:30' },
+      { weekday, open: '14:00', close: '18:00' },
+    ]),
+    closedPeriods: [{ from: getFutureDate(20), to: getFutureDate(34), note: 'Holidays' }],
+  });
+  await openCuration(app, data, 'directory');
+  await app.getByRole('button', 'Bakery Sun').click();
+}
+
+async function openCategories(app: App, data: TestData): Promise<void> {
+  await data.createEntry();
+  await openCuration(app, data, 'directory');
+  await getButton(app, app.t('curation.categories.title')).click();
+}
+
+function openFirstSlotDay(app: App): Promise<void> {
+  return app.getByRole('button', '06:30–12:30').first().click();
+}
+
+scene('curation-home-notice', async ({ app, data }) => {
+  await createCollection(data, 'paper', 9);
+  await openManage(app, data, 'maintainer');
+  await expect(app.getByText(app.t('curation.home.expiring'))).toBeVisible();
+});
+
+scene('curation-directory-empty', async ({ app, data }) => {
+  await openCuration(app, data, 'directory');
+  await expect(app.getByText(app.t('curation.directory.empty.title'))).toBeVisible();
+});
+
+scene('curation-directory-loading', async ({ app, data }) => {
+  await app.page.route(FULL_DIRECTORY_URL, () => undefined);
+  await openCuration(app, data, 'directory');
+  await expect(app.getByRole('progressbar')).toBeVisible();
+});
+
+scene('curation-directory-offline', async ({ app, data }) => {
+  await openManage(app, data, 'maintainer');
+  await app.goOffline();
+  await app.getByRole('button', app.t('curation.directory.title')).click();
+  await expect(app.getByText(app.t('common.offlineState.title'))).toBeVisible();
+});
+
+scene('curation-directory-no-results', async ({ app, data }) => {
+  await openCuration(app, data, 'directory');
+  await app.getByRole('searchbox').fill('zeppelin');
+  await expect(app.getByText(app.t('curation.directory.noResults.title'))).toBeVisible();
+});
+
+scene('curation-entry-invalid', async ({ app, data }) => {
+  await openCuration(app, data, 'directory');
+  await getButton(app, app.t('curation.entry.new')).click();
+  await getButton(app, app.t('common.save')).click();
+  await expect(app.getByText(app.t('common.form.required'))).toHaveCount(2);
+});
+
+scene('curation-entry', async ({ app, data }) => {
+  await openBakery(app, data);
+  await expect(app.getByRole('heading', app.t('curation.entry.edit'))).toBeVisible();
+});
+
+scene('curation-entry-hours', async ({ app, data }) => {
+  await openBakery(app, data);
+  await openFirstSlotDay(app);
+  await expect(getButton(app, app.t('curation.hours.copyToWeekdays'))).toBeVisible();
+});
+
+scene('curation-entry-closed-period', async ({ app, data }) => {
+  await openBakery(app, data);
+  const button = getButton(app, app.t('curation.closed.add'));
+  await button.scrollIntoViewIfNeeded();
+  await expect(button).toBeInViewport();
+});
+
+scene('curation-entry-pin-and-event', async ({ app, data }) => {
+  await openBakery(app, data);
+  await app.getByRole('switch', app.t('curation.event.isEvent')).click();
+  await pickDate(app, app.t('curation.event.startDate'), getFutureDate(3));
+  await getButton(app, app.t('common.save')).click();
+  await expect(app.getByText(app.t('common.form.required'))).toBeInViewport();
+});
+
+scene('curation-entry-refused-phone', async ({ app, data }) => {
+  await openBakery(app, data);
+  await app.getByRole('textbox', app.t('curation.fields.phone')).fill('ask at the counter');
+  await getButton(app, app.t('common.save')).click();
+  await expect(app.getByRole('alert')).toBeInViewport();
+});
+
+scene('curation-entry-delete', async ({ app, data }) => {
+  await openBakery(app, data);
+  await getButton(app, app.t('curation.entry.delete')).click();
+  await expect(app.getByText(app.t('curation.entry.deleteMessage'))).toBeVisible();
+});
+
+scene('curation-categories', async ({ app, data }) => {
+  await openCategories(app, data);
+  await expect(getButton(app, app.t('curation.categories.new'))).toBeVisible();
+});
+
+scene('curation-category-order', async ({ app, data }) => {
+  await openCategories(app, data);
+  await getButton(app, app.t('curation.categories.reorder')).click();
+  await expect(app.getByText(app.t('curation.categories.orderHint'))).toBeVisible();
+});
+
+scene('curation-category-editor', async ({ app, data }) => {
+  await openCategories(app, data);
+  await app.getByRole('button', app.t('curation.entryCount', { count: 1 })).click();
+  await expect(app.getByRole('radio', app.t('curation.icons.basket-outline'))).toBeChecked();
+});
+
+scene('curation-category-delete', async ({ app, data }) => {
+  await openCategories(app, data);
+  await app.getByRole('button', app.t('curation.entryCount', { count: 1 })).click();
+  await getButton(app, app.t('curation.categories.delete')).click();
+  await expect(getButton(app, app.t('curation.categories.moveAndDelete'))).toBeDisabled();
+});
+
+scene('curation-waste-empty', async ({ app, data }) => {
+  await openCuration(app, data, 'waste');
+  await expect(app.getByText(app.t('curation.waste.empty.title'))).toBeVisible();
+});
+
+scene('curation-waste-duplicate', async ({ app, data }) => {
+  await createCollection(data, 'paper', 2);
+  await createCollection(data, 'glass', 2);
+  await openCuration(app, data, 'waste');
+  await app.getByRole('button', app.t('waste.types.paper')).click();
+  await app.getByRole('radio', app.t('waste.types.glass')).click();
+  await getButton(app, app.t('common.save')).click();
+  await expect(app.getByRole('alert')).toBeVisible();
+});
+
+scene.describe(() => {
+  scene.use({ content: 'demo' });
+
+  scene('curation-directory', async ({ app, data }) => {
+    await openCuration(app, data, 'directory');
+    await expect(getButton(app, app.t('curation.entry.new'))).toBeVisible();
+  });
+
+  scene('curation-waste', async ({ app, data }) => {
+    await openCuration(app, data, 'waste');
+    await expect(app.getByRole('button', app.t('waste.types.residual')).first()).toBeVisible();
+  });
+});
