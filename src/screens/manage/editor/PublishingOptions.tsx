@@ -23,6 +23,16 @@ export function PublishingOptions({ control, base }: PublishingOptionsProps): Re
 
   return (
     <ListGroup>
+      {!base?.firstPublishedAt && (
+        <OptionRow
+          control={control}
+          name="sendPush"
+          icon="bell-ring-outline"
+          tone="blue"
+          title={t('newsEditor.push.title')}
+          subtitle={audienceText}
+        />
+      )}
       <VillagesRow control={control} />
       <OptionRow
         control={control}
@@ -52,16 +62,6 @@ export function PublishingOptions({ control, base }: PublishingOptionsProps): Re
           timeLabel={t('newsEditor.alert.time')}
         />
       </OptionRow>
-      {!base?.firstPublishedAt && (
-        <OptionRow
-          control={control}
-          name="sendPush"
-          icon="bell-ring-outline"
-          tone="blue"
-          title={t('newsEditor.push.title')}
-          subtitle={audienceText}
-        />
-      )}
       {base?.status !== 'published' && (
         <OptionRow
           control={control}

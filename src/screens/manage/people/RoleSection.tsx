@@ -13,11 +13,12 @@ import { useUserId } from '../../../hooks/useUserId';
 import type { Role, User } from '../../../services/api/generated';
 import { zRole } from '../../../services/api/generated/zod.gen';
 import { useSheetAction } from '../../../hooks/useSheetAction';
+import { selectIsMaintainer } from '../../../stores/createSessionStore';
 import { getUserName } from './getUserName';
 
 export function RoleSection({ user }: { user: User }): ReactElement {
   const { t } = useTranslation();
-  const isMaintainer = useStore(useContainer().session, state => state.user?.role === 'maintainer');
+  const isMaintainer = useStore(useContainer().session, selectIsMaintainer);
   const [newRole, setNewRole] = useState<Role>();
 
   return (
