@@ -37,7 +37,10 @@ export function useNewsSubmission(
   const { timeZone, formatDayAndTime } = useTime();
   const navigation = useNavigation();
   const { clock, manage, toasts } = useContainer();
-  const request = useRef({ status: 'draft', isPushConfirmed: false });
+  const request = useRef<{ status: NewsStatus; isPushConfirmed: boolean }>({
+    status: 'draft',
+    isPushConfirmed: false,
+  });
   const [question, setQuestion] = useState<Question>();
   const [savingStatus, setSavingStatus] = useState<NewsStatus>();
   const [uploadProgress, setUploadProgress] = useState<number>();
