@@ -40,6 +40,8 @@ export function PostList({
 
   return (
     <PagedList
+      // A hardware keyboard can scroll only what it can focus, and the skeleton has no control.
+      tabIndex={0}
       list={list}
       data={list.ids}
       keyExtractor={getKey}
