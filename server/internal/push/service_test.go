@@ -80,7 +80,7 @@ func TestListNotifications_UsesTheDevicesLanguage(t *testing.T) {
 
 	f.startResidentsReport()
 
-	require.Equal(t, []string{"Ihre Meldung Nr. 1 ist in Bearbeitung"}, device.listTitles())
+	require.Equal(t, []string{"Ihre Meldung Nr. 1 ist in Arbeit"}, device.listTitles())
 }
 
 func TestListNotifications_TellsAnUnregisteredDeviceSo(t *testing.T) {

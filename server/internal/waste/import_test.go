@@ -57,7 +57,7 @@ func TestPreviewImport_ReportsRowsWithoutStoringThem(t *testing.T) {
 	t.Parallel()
 	_, maintainer := signInMaintainer(t)
 	expected := []api.ImportRow{
-		{Label: "1 Apr 2027 · Paper · Millfield", Outcome: api.ImportOutcomeAdded, Notes: []string{}},
+		{Label: "1 Apr 2027 · Paper bin · Millfield", Outcome: api.ImportOutcomeAdded, Notes: []string{}},
 		{Label: "1 Apr 2027 · Ostern", Outcome: api.ImportOutcomeSkipped, Notes: []string{"No waste type is chosen for this text."}},
 	}
 

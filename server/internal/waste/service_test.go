@@ -127,7 +127,7 @@ func TestFeed_ListsTheVillagesDatesInTheReadersLanguage(t *testing.T) {
 	actual := server.Anonymous().WithHeader("Accept-Language", "de").Get("/feeds/waste/upper-linden.ics")
 
 	assert.Equal(t, "text/calendar; charset=utf-8", actual.Header.Get("Content-Type"))
-	assert.Contains(t, string(actual.Body), "DTSTART;VALUE=DATE:20270401\r\nDTEND;VALUE=DATE:20270402\r\nSUMMARY:Papier\r\n")
+	assert.Contains(t, string(actual.Body), "DTSTART;VALUE=DATE:20270401\r\nDTEND;VALUE=DATE:20270402\r\nSUMMARY:Papiertonne\r\n")
 	assert.NotContains(t, string(actual.Body), "20270501")
 }
 

@@ -13,7 +13,7 @@ export const auth: typeof english = {
     privacy: 'So nutzen wir Ihre Daten',
   },
   code: {
-    heading: 'Sie haben Post',
+    heading: 'Schauen Sie in Ihre E-Mails',
     message: 'Wir haben einen 6-stelligen Code an <email/> geschickt. Er gilt 10 Minuten.',
     label: '6-stelliger Code',
     incomplete: 'Geben Sie alle 6 Ziffern aus der E-Mail ein.',
@@ -24,7 +24,7 @@ export const auth: typeof english = {
     changeAddress: 'Andere Adresse verwenden',
   },
   profile: {
-    heading: 'Wie möchten Sie heißen?',
+    heading: 'Wie dürfen wir Sie nennen?',
     message: 'Ihre Nachbarn sehen diesen Namen bei Ihren Beiträgen.',
     label: 'Anzeigename',
     placeholder: 'Anna K.',

@@ -34,9 +34,9 @@ export const board: typeof englishBoard = {
       emptyMessage: 'Spaziergang, Kartenrunde oder Radtour: Hier finden Sie Gesellschaft.',
     },
     events: {
-      title: 'Termine',
+      title: 'Veran\u00ADstaltungen',
       description: 'Vereinstermine und Feste',
-      emptyTitle: 'Noch keine Termine',
+      emptyTitle: 'Noch keine Veran\u00ADstaltungen',
       emptyMessage: 'Ihr Verein plant etwas? Laden Sie hier alle ein.',
     },
     idea: {
@@ -48,7 +48,7 @@ export const board: typeof englishBoard = {
     defect: {
       title: 'Mangel/\u200BSchaden',
       description: 'Etwas ist kaputt oder gefährlich',
-      emptyTitle: 'Keine Schäden gemeldet',
+      emptyTitle: 'Keine Mängel gemeldet',
       emptyMessage: 'Ein Schlagloch oder eine dunkle Laterne? Melden Sie es hier dem Rathaus.',
     },
   },
@@ -92,7 +92,7 @@ export const board: typeof englishBoard = {
     sameLocation: 'Meldungen an dieser Stelle',
     hint: 'Tippen Sie auf eine Markierung, um die Meldung zu öffnen.',
     emptyTitle: 'Keine offenen Meldungen auf der Karte',
-    emptyMessage: 'Ideen und Schäden mit Ortsangabe stehen hier, bis sie erledigt sind.',
+    emptyMessage: 'Ideen und Mängel mit Ortsangabe stehen hier, bis sie erledigt sind.',
   },
   myPosts: {
     title: 'Meine Beiträge',

@@ -11,11 +11,11 @@ export const compose: typeof english = {
     change: 'Ändern',
   },
   message: {
-    label: 'Ihre Nachricht',
+    label: 'Ihr Text',
     contactHint:
       'Schreiben Sie dazu, wie man Sie erreicht, etwa eine Telefonnummer, die alle sehen dürfen.',
     empty: 'Bitte schreiben Sie ein paar Worte.',
-    tooLong: 'Bitte kürzen Sie Ihre Nachricht auf {{limit}} Zeichen.',
+    tooLong: 'Bitte kürzen Sie Ihren Text auf {{limit}} Zeichen.',
     placeholders: {
       help: 'Was brauchen Sie, oder was bieten Sie an?',
       jobs: 'Welche Arbeit, und ab wann?',
@@ -35,7 +35,7 @@ export const compose: typeof english = {
     image: 'Ihr Foto',
     video: 'Ihr Video',
     play: 'Ihr Video ist angehängt. Tippen Sie zum Ansehen.',
-    playFailed: 'Ihr Video ist angehängt, lässt sich auf diesem Telefon aber nicht abspielen.',
+    playFailed: 'Ihr Video ist angehängt, lässt sich auf diesem Handy aber nicht abspielen.',
     sources: { photo: 'Foto', video: 'Video', gallery: 'Galerie' },
     problems: {
       videoTooLong:
@@ -47,14 +47,14 @@ export const compose: typeof english = {
       unavailable:
         'Die Kamera oder diese Datei ließ sich nicht öffnen. Bitte versuchen Sie ein anderes Foto oder Video.',
       notStored:
-        'Das ließ sich nicht auf Ihrem Telefon speichern. Bitte schaffen Sie Platz und versuchen Sie es erneut.',
+        'Das ließ sich nicht auf Ihrem Handy speichern. Bitte schaffen Sie Platz und versuchen Sie es erneut.',
     },
     denied: {
       camera: 'Belfry darf Ihre Kamera nicht nutzen',
       microphone: 'Belfry darf Ihr Mikrofon nicht nutzen, das ein Video braucht',
       gallery: 'Belfry darf Ihre Galerie nicht öffnen',
       message:
-        'Zu jedem Beitrag gehört ein Foto oder Video, Text allein lässt sich nicht senden. Sie können den Zugriff in den Einstellungen Ihres Telefons erlauben.',
+        'Zu jedem Beitrag gehört ein Foto oder Video, Text allein lässt sich nicht senden. Sie können den Zugriff in den Einstellungen Ihres Handys erlauben.',
     },
   },
   location: {
@@ -119,7 +119,7 @@ export const compose: typeof english = {
   },
   signedOut: {
     title: 'Bitte melden Sie sich erneut an',
-    message: 'Ihr Entwurf ist auf diesem Telefon gespeichert und wartet auf Sie.',
+    message: 'Ihr Entwurf ist auf diesem Handy gespeichert und wartet auf Sie.',
     action: 'Anmelden',
   },
   blocked: {

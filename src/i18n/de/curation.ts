@@ -9,8 +9,8 @@ export const curation: typeof english = {
   home: {
     datesUntil: 'Termine bis {{date}}',
     noDates: 'Noch keine Termine',
-    expiring: 'Der Abfallkalender läuft bald aus',
-    expired: 'Der Abfallkalender ist abgelaufen',
+    expiring: 'Der Abfuhrkalender läuft bald aus',
+    expired: 'Der Abfuhrkalender ist abgelaufen',
     lastDate: 'Mindestens ein Ortsteil hat nach dem {{date}} keine Termine mehr.',
     addDates: 'Neue Termine eintragen',
   },
@@ -34,7 +34,7 @@ export const curation: typeof english = {
     description: 'Beschreibung',
     phone: 'Telefon',
     email: 'E-Mail',
-    website: 'Webseite',
+    website: 'Website',
     address: 'Adresse',
     postal_code: 'Postleitzahl',
     city: 'Ort',
@@ -122,7 +122,7 @@ export const curation: typeof english = {
     deleteWithEntries_other: 'Sie hat {{count}} Einträge. Wohin sollen sie verschoben werden?',
     deleteLast: 'Ihre Einträge brauchen eine andere Kategorie. Legen Sie zuerst eine an.',
     deleteWaste:
-      'Über diese Kategorie wird der Abfallkalender geöffnet. Eine neue Kategorie zeigt ihn nicht.',
+      'Über diese Kategorie wird der Abfuhrkalender geöffnet. Eine neue Kategorie zeigt ihn nicht.',
     moveTo: 'Einträge verschieben nach',
     moveAndDelete: 'Verschieben und löschen',
     deleted: 'Kategorie gelöscht',
@@ -168,7 +168,7 @@ export const curation: typeof english = {
     'shape-outline': 'Formen',
   },
   waste: {
-    title: 'Abfall\u00ADkalender',
+    title: 'Abfuhr\u00ADkalender',
     villages: 'Ortsteile',
     empty: {
       title: 'Keine kommenden Termine',
@@ -250,7 +250,7 @@ export const curation: typeof english = {
       title: 'Termine importieren',
       introTitle: 'Ein ganzes Jahr auf einmal',
       introMessage:
-        'Laden Sie die Kalenderdatei (.ics) von der Webseite Ihres Entsorgers und wählen Sie sie hier aus.',
+        'Laden Sie die Kalenderdatei (.ics) von der Website Ihres Entsorgers und wählen Sie sie hier aus.',
       villages: 'Für diese Ortsteile',
       noVillage: 'Wählen Sie mindestens einen Ortsteil.',
       summaries: 'Abfuhren in der Datei',

@@ -49,11 +49,11 @@ export const manage: typeof english = {
     edited: 'Bearbeitet: {{time}}',
     pinned: 'Angeheftet',
     alert: 'Warnung',
-    withPush: 'Mit Push',
+    withPush: 'Mit Mitteilung',
     delivered: 'An {{deliveredCount}} von {{deviceCount}} zugestellt',
     deliveryHint:
-      'Telefone mit geschlossener App folgen später. Änderungen senden keinen zweiten Push.',
-    unsaved: 'Ungespeichert auf diesem Telefon',
+      'Handys mit geschlossener App folgen später. Änderungen senden keine zweite Mitteilung.',
+    unsaved: 'Ungespeichert auf diesem Handy',
     untitled: 'Ohne Titel',
   },
   reports: {
@@ -154,10 +154,10 @@ export const manage: typeof english = {
     unnamed: 'Noch ohne Namen',
     joined: 'Dabei seit {{date}}',
     role: 'Rolle',
-    roles: { resident: 'Mitglied', editor: 'Redaktion', maintainer: 'Portalpflege' },
+    roles: { resident: 'Einwohner/in', editor: 'Redaktion', maintainer: 'Portalpflege' },
     roleDescriptions: {
       resident: 'Liest, schreibt Beiträge und gibt Herzen',
-      editor: 'Schreibt auch Nachrichten, beantwortet Meldungen und moderiert',
+      editor: 'Schreibt auch Nachrichten, beantwortet Meldungen und prüft Beiträge',
       maintainer: 'Pflegt auch das Verzeichnis und vergibt Rollen',
     },
     roleHint: 'Nur die Portalpflege kann Rollen ändern.',

@@ -22,7 +22,7 @@ export const notifications: typeof english = {
   denied: {
     title: 'Mitteilungen sind ausgeschaltet',
     message:
-      'Ihr Telefon erlaubt Belfry keine Mitteilungen. Erlauben Sie sie in den Einstellungen, um Warnungen und Erinnerungen zu erhalten.',
+      'Ihr Handy erlaubt Belfry keine Mitteilungen. Erlauben Sie sie in den Einstellungen, um Warnungen und Erinnerungen zu erhalten.',
     action: 'Einstellungen öffnen',
   },
   channels: {

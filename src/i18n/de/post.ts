@@ -10,8 +10,8 @@ export const post: typeof englishPost = {
     label: 'Herz, bisher {{count}}',
     give: 'Herz geben',
     support: 'Unterstützen',
-    likes_one: '{{count}} mag das',
-    likes_other: '{{count}} mögen das',
+    likes_one: '{{count}} Herz',
+    likes_other: '{{count}} Herzen',
     supports_one: '{{count}} ist dafür',
     supports_other: '{{count}} sind dafür',
   },
@@ -32,18 +32,19 @@ export const post: typeof englishPost = {
   },
   timeline: {
     title: 'Verlauf',
-    officialReply: 'Antwort aus dem Rathaus',
+    officialReply: 'Offizielle Antwort',
   },
   withdrawn: {
     badge: 'Zurückgezogen',
     title: 'Vom Verfasser zurückgezogen',
-    message: 'Text und Bild wurden entfernt. Die Antworten aus dem Rathaus bleiben öffentlich.',
+    message:
+      'Text und Foto oder Video wurden entfernt. Die Antworten aus dem Rathaus bleiben öffentlich.',
   },
   hidden: {
     badge: 'Ausgeblendet',
     title: 'Dieser Beitrag ist ausgeblendet',
     automatic:
-      'Mehrere Personen haben ihn gemeldet. Er wurde automatisch ausgeblendet, bis das Rathaus ihn geprüft hat.',
+      'Mehrere Personen haben ihn beanstandet. Er wurde automatisch ausgeblendet, bis das Rathaus ihn geprüft hat.',
     byEditor: 'Das Rathaus hat ihn ausgeblendet.',
     reason: 'Grund: {{reason}}',
     audience: 'Nur der Verfasser und das Rathaus sehen ihn.',
@@ -53,26 +54,26 @@ export const post: typeof englishPost = {
   },
   edit: {
     title: 'Beitrag bearbeiten',
-    label: 'Ihre Nachricht',
+    label: 'Ihr Text',
     hint: 'Sie können den Text 24 Stunden lang ändern.',
     saved: 'Ihr Beitrag wurde geändert',
   },
   delete: {
     title: 'Beitrag löschen?',
     message:
-      'Text, Bild und Herzen werden für alle entfernt. Das lässt sich nicht rückgängig machen.',
+      'Text, Foto oder Video und Herzen werden für alle entfernt. Das lässt sich nicht rückgängig machen.',
     confirm: 'Beitrag löschen',
     done: 'Ihr Beitrag wurde gelöscht',
   },
   withdraw: {
     title: 'Meldung zurückziehen?',
     message:
-      'Das Rathaus hat schon geantwortet, daher bleiben seine Antworten öffentlich. Ihr Name, Text, Bild und Ort werden entfernt. Das lässt sich nicht rückgängig machen.',
+      'Das Rathaus hat schon geantwortet, daher bleiben seine Antworten öffentlich. Ihr Name, Text, Foto oder Video und Ort werden entfernt. Das lässt sich nicht rückgängig machen.',
     confirm: 'Zurückziehen',
     done: 'Ihre Meldung wurde zurückgezogen',
   },
   flag: {
-    title: 'Inhalt melden',
+    title: 'Beanstanden',
     question: 'Was stimmt mit diesem Beitrag nicht?',
     reasonRequired: 'Bitte wählen Sie einen Grund.',
     reasons: {
@@ -82,7 +83,7 @@ export const post: typeof englishPost = {
       other: 'Etwas anderes',
     },
     note: 'Anmerkung (freiwillig)',
-    anonymous: 'Der Verfasser erfährt nicht, wer ihn gemeldet hat.',
+    anonymous: 'Der Verfasser erfährt nicht, wer den Beitrag beanstandet hat.',
     submit: 'Ans Rathaus senden',
     done: 'Danke. Das Rathaus sieht sich den Beitrag an.',
   },

@@ -31,7 +31,10 @@ export const profile: typeof english = {
     chooseVillage: 'Ortsteil wählen',
     needsVillage: 'Die Termine hängen vom Ortsteil ab',
   },
-  digest: { title: 'E-Mail am Morgen', subtitle: 'Solange Meldungen oder Beiträge warten' },
+  digest: {
+    title: 'E-Mail am Morgen',
+    subtitle: 'Solange Meldungen oder beanstandete Beiträge warten',
+  },
   appearance: {
     title: 'Schrift und Darstellung',
     textSize: 'Schriftgröße',
@@ -39,12 +42,12 @@ export const profile: typeof english = {
     sampleTitle: 'Gut zu lesen?',
     sampleBody: 'So sehen Nachrichten und Beiträge aus.',
     colours: 'Darstellung',
-    options: { system: 'Wie das Telefon', light: 'Hell', dark: 'Dunkel' },
+    options: { system: 'Wie das Handy', light: 'Hell', dark: 'Dunkel' },
   },
   language: {
     title: 'Sprache',
     message: 'Nachrichten und Beiträge bleiben in der Sprache, in der sie geschrieben wurden.',
-    options: { system: 'Wie das Telefon', en: 'English', de: 'Deutsch' },
+    options: { system: 'Wie das Handy', en: 'English', de: 'Deutsch' },
   },
   contact: { title: 'Kontakt', call: 'Anrufen', email: 'E-Mail schreiben', website: 'Website' },
   legal: {
@@ -61,21 +64,21 @@ export const profile: typeof english = {
     done: 'Sie sehen wieder Beiträge von {{name}}',
     emptyTitle: 'Niemand ist stumm\u00ADgeschaltet',
     emptyMessage:
-      'Um Beiträge einer Person auszublenden, öffnen Sie einen und wählen „Person stummschalten“.',
+      'Sie möchten von jemandem nichts mehr sehen? Öffnen Sie einen Beitrag der Person und wählen Sie „Stummschalten“.',
   },
   download: { title: 'Meine Daten herunterladen', subtitle: 'Alles über Sie als Datei' },
   signOut: {
     action: 'Abmelden',
     title: 'Abmelden?',
     message:
-      'Ihre Beiträge bleiben auf der Pinnwand. Entwürfe und Mitteilungen zu Ihren Beiträgen werden von diesem Telefon entfernt.',
+      'Ihre Beiträge bleiben auf der Pinnwand. Entwürfe und Mitteilungen zu Ihren Beiträgen werden von diesem Handy entfernt.',
     done: 'Sie sind abgemeldet',
   },
   delete: {
     action: 'Konto löschen',
     title: 'Ihr Konto löschen?',
     message:
-      'Name, E-Mail-Adresse, Beiträge, Bilder, Videos und Herzen werden endgültig gelöscht. Das lässt sich nicht rückgängig machen.',
+      'Name, E-Mail-Adresse, Beiträge, Fotos, Videos und Herzen werden endgültig gelöscht. Das lässt sich nicht rückgängig machen.',
     reports: 'Von einer Meldung mit offizieller Antwort bleiben nur Nummer, Status und Antworten.',
     editor: 'Ihre Nachrichten und Antworten bleiben ohne Ihren Namen erhalten.',
     blocked: 'Die Sperre gilt ein Jahr weiter, auch wenn Sie sich neu registrieren.',

@@ -144,7 +144,7 @@ export const manage = {
     roles: { resident: 'Resident', editor: 'Editor', maintainer: 'Maintainer' },
     roleDescriptions: {
       resident: 'Reads, posts and gives hearts',
-      editor: 'Also writes news, answers reports and moderates',
+      editor: 'Also writes news, answers reports and reviews posts',
       maintainer: 'Also keeps the directory and assigns roles',
     },
     roleHint: 'Only a maintainer can change roles.',

@@ -35,7 +35,8 @@ export const post = {
   withdrawn: {
     badge: 'Withdrawn',
     title: 'Withdrawn by author',
-    message: 'Its text and picture were removed. The answers from the town hall stay public.',
+    message:
+      'Its text and photo or video were removed. The answers from the town hall stay public.',
   },
   hidden: {
     badge: 'Hidden',
@@ -57,14 +58,15 @@ export const post = {
   },
   delete: {
     title: 'Delete this post?',
-    message: 'Its text, picture and hearts will be removed for everyone. This cannot be undone.',
+    message:
+      'Its text, photo or video and hearts will be removed for everyone. This cannot be undone.',
     confirm: 'Delete post',
     done: 'Your post was deleted',
   },
   withdraw: {
     title: 'Withdraw this report?',
     message:
-      'The town hall has already answered, so its answers stay public. Your name, text, picture and location will be removed. This cannot be undone.',
+      'The town hall has already answered, so its answers stay public. Your name, text, photo or video and location will be removed. This cannot be undone.',
     confirm: 'Withdraw report',
     done: 'Your report was withdrawn',
   },

@@ -71,7 +71,7 @@ export const profile = {
     action: 'Delete account',
     title: 'Delete your account?',
     message:
-      'Your name, e-mail address, posts, pictures, videos and hearts are deleted for good. This cannot be undone.',
+      'Your name, e-mail address, posts, photos, videos and hearts are deleted for good. This cannot be undone.',
     reports: 'A report with an official reply keeps only its number, status and replies.',
     editor: 'The news and replies that you wrote stay, without your name.',
     blocked: 'The block stays for a year, also if you register again.',

@@ -19,7 +19,7 @@ export const waste = {
     notCached: 'The list of villages will load once you are connected.',
   },
   title: 'Waste disposal',
-  calendar: 'Collection calendar',
+  calendar: 'Waste calendar',
   chooseVillage: 'Choose your village to see its dates',
   changeVillage: 'Change village, now {{village}}',
   nextCollection: 'Next collection',

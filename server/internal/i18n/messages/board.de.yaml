@@ -2,7 +2,7 @@ error.profile_incomplete: Bitte wählen Sie zuerst einen Anzeigenamen und stimme
 error.not_author: Nur wer den Beitrag verfasst hat, kann ihn ändern.
 error.edit_window_closed: Ein Beitrag lässt sich nur in den ersten {{.Hours}} Stunden bearbeiten.
 error.post_withdrawn: Diese Meldung wurde zurückgezogen.
-error.own_post_flagged: Ihren eigenen Beitrag können Sie nicht melden. Sie können ihn stattdessen löschen.
+error.own_post_flagged: Ihren eigenen Beitrag können Sie nicht beanstanden. Sie können ihn stattdessen löschen.
 error.self_muted: Sie können sich nicht selbst stummschalten.
 error.not_a_report: Nur Ideen und Mängel haben einen Status.
 error.invalid_status_transition: Die Meldung kann von ihrem jetzigen Status nicht in diesen wechseln.
@@ -21,7 +21,7 @@ board.category.idea: Idee
 board.category.defect: Mangel/Schaden
 
 board.status.received: Eingegangen
-board.status.in_progress: In Bearbeitung
+board.status.in_progress: In Arbeit
 board.status.done: Erledigt
 board.status.rejected: Abgelehnt
 
@@ -42,7 +42,7 @@ board.csv.remark: Vermerk
 board.csv.link: Link
 
 board.page.report_title: 'Meldung Nr. {{.Number}}: {{.Category}}'
-board.page.picture: Das Bild zu diesem Beitrag
+board.page.picture: Das Foto zu diesem Beitrag
 board.page.video_processing: Das Video wird vorbereitet.
 board.page.video_unplayable: Dieses Video konnte nicht vorbereitet werden und lässt sich nicht abspielen.
 board.page.hearts: Herzen

@@ -42,10 +42,10 @@ board.csv.remark: Remark
 board.csv.link: Link
 
 board.page.report_title: 'Report no. {{.Number}}: {{.Category}}'
-board.page.picture: The picture of this post
+board.page.picture: The photo of this post
 board.page.video_processing: The video is being prepared.
 board.page.video_unplayable: This video could not be prepared and cannot be played.
 board.page.hearts: Hearts
 board.page.location: Show the location on OpenStreetMap
-board.page.history: Progress
+board.page.history: Status history
 board.page.official_reply: Official reply

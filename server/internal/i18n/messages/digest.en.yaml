@@ -6,7 +6,7 @@ digest.body: |
 
   You will find everything in the Belfry app, under Manage.
 
-  You can turn this e-mail off in the app's settings.
+  You can turn this e-mail off in the app, under Profile.
 digest.reports:
   one: 1 new report is waiting.
   other: '{{.Count}} new reports are waiting.'

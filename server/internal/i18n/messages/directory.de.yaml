@@ -27,7 +27,7 @@ directory.field.phone: Telefon
 directory.field.email: E-Mail
 directory.field.website: Website
 directory.field.address: Adresse
-directory.field.coordinates: Kartenposition
+directory.field.coordinates: Standort
 directory.field.opening_hours: Öffnungszeiten
 directory.field.event_start: Termin
 

@@ -27,7 +27,7 @@ directory.field.phone: Phone
 directory.field.email: E-mail
 directory.field.website: Website
 directory.field.address: Address
-directory.field.coordinates: Map position
+directory.field.coordinates: Map pin
 directory.field.opening_hours: Opening hours
 directory.field.event_start: Event date
 

@@ -1,7 +1,7 @@
 import.date_layout: '02.01.2006'
 
 error.import_too_large: Die Datei ist größer als {{.Limit}} MB.
-error.invalid_encoding: Die Datei ist nicht als UTF-8 gespeichert, daher sind ihre Umlaute nicht lesbar. Möglicherweise ist es Windows-Text.
+error.invalid_encoding: Die Umlaute in dieser Datei sind nicht lesbar. Möglicherweise ist es Windows-Text.
 error.import_not_text: Diese Art von Datei ist nicht lesbar. Bitte verwenden Sie .ics für Abfuhrtermine und .xlsx oder CSV für Einträge.
 error.calendar_unreadable: Das ist keine lesbare Kalenderdatei (.ics).
 error.calendar_truncated: Die Kalenderdatei ist unvollständig. Bitte laden Sie sie erneut herunter.

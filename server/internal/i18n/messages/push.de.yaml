@@ -1,11 +1,11 @@
-error.unknown_device: Dieses Telefon ist noch nicht für Mitteilungen eingerichtet.
-error.wrong_device_secret: Diese Mitteilungen gehören zu einem anderen Telefon.
+error.unknown_device: Dieses Handy ist noch nicht für Mitteilungen eingerichtet.
+error.wrong_device_secret: Diese Mitteilungen gehören zu einem anderen Handy.
 
 push.news.title: '{{.Title}}'
 push.news.body: '{{.Teaser}}'
 push.alert.title: 'Dringend: {{.Title}}'
 push.alert.body: '{{.Teaser}}'
-push.report_in_progress.title: Ihre Meldung Nr. {{.Number}} ist in Bearbeitung
+push.report_in_progress.title: Ihre Meldung Nr. {{.Number}} ist in Arbeit
 push.report_in_progress.body: '{{.Excerpt}}'
 push.report_done.title: Ihre Meldung Nr. {{.Number}} ist erledigt
 push.report_done.body: '{{.Excerpt}}'
@@ -16,4 +16,4 @@ push.report_reply.body: '{{.Excerpt}}'
 push.new_report.title: Neue Meldung Nr. {{.Number}}
 push.new_report.body: '{{.Excerpt}}'
 push.post_hidden.title: Ein Beitrag wurde automatisch ausgeblendet
-push.post_hidden.body: Mehrere Personen haben ihn gemeldet. Bitte prüfen Sie ihn.
+push.post_hidden.body: Mehrere Personen haben ihn beanstandet. Bitte prüfen Sie ihn.

@@ -1,8 +1,8 @@
 waste.type.residual: Restmüll
-waste.type.organic: Biomüll
-waste.type.paper: Papier
-waste.type.packaging: Verpackungen
-waste.type.glass: Glas
+waste.type.organic: Biotonne
+waste.type.paper: Papiertonne
+waste.type.packaging: Gelbe Tonne
+waste.type.glass: Altglas
 waste.type.garden: Grünschnitt
 waste.type.bulky: Sperrmüll
 waste.type.hazardous: Schadstoffe

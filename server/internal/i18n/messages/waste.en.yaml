@@ -1,7 +1,7 @@
 waste.type.residual: Residual waste
-waste.type.organic: Organic waste
-waste.type.paper: Paper
-waste.type.packaging: Packaging
+waste.type.organic: Organic bin
+waste.type.paper: Paper bin
+waste.type.packaging: Yellow bin
 waste.type.glass: Glass
 waste.type.garden: Garden waste
 waste.type.bulky: Bulky waste
