@@ -1,14 +1,15 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
-const programNames = ['chromium', 'chromium-browser'];
+/** In order of preference. The headless shell opens a page with a fraction of the browser's work. */
+const programNames = ['chromium-headless-shell', 'chromium', 'chromium-browser'];
 
 export function findChromium(): string {
   const { CHROMIUM_PATH, PATH = '' } = process.env;
   const path =
     CHROMIUM_PATH ??
-    PATH.split(delimiter)
-      .flatMap(directory => programNames.map(name => join(directory, name)))
+    programNames
+      .flatMap(name => PATH.split(delimiter).map(directory => join(directory, name)))
       .find(existsSync);
   if (!path) {
     throw new Error('Chromium is missing: put `chromium` on your PATH, or set CHROMIUM_PATH.');
