@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -27,6 +27,8 @@ export function LocationField({ draft }: { draft: Draft }): ReactElement {
   const { authorId, pin } = draft;
   const position = usePinPosition(pin);
   const { status, locatePin } = useDevicePin(draft);
+  // The answer to a tap scrolls into view; that to the automatic attempt does not.
+  const [hasRequestedPosition, setHasRequestedPosition] = useState(false);
   const label = t('compose.location.label');
 
   if (pin === null) {
@@ -45,11 +47,16 @@ export function LocationField({ draft }: { draft: Draft }): ReactElement {
     );
   }
 
+  function requestPosition(): Promise<void> {
+    setHasRequestedPosition(true);
+    return locatePin();
+  }
+
   const openMap = (): void => navigation.navigate('PlacePin');
   const fallback = t(pin ? 'compose.location.keepsPin' : 'compose.location.usesCentre');
 
   return (
-    <Field label={label} labelVariant="hidden" isFocused={status === 'denied'}>
+    <Field label={label} labelVariant="hidden" isFocused={hasRequestedPosition}>
       <SectionTitle
         title={label}
         trailing={
@@ -75,7 +82,7 @@ export function LocationField({ draft }: { draft: Draft }): ReactElement {
                 icon="crosshairs-gps"
                 label={t('compose.location.locate')}
                 isBusy={status === 'locating'}
-                onPress={locatePin}
+                onPress={requestPosition}
               />
               <Button
                 isCompact
