@@ -54,7 +54,9 @@ export async function openCuration(
   section: 'directory' | 'waste',
 ): Promise<void> {
   await openManage(app, data, 'maintainer');
-  await app.getByRole('button', new RegExp(`^${app.t(`curation.${section}.title`)}`)).click();
+  // Playwright removes soft hyphens from accessible names, but not from a pattern.
+  const title = app.t(`curation.${section}.title`).replaceAll('\u00AD', '');
+  await app.getByRole('button', new RegExp(`^${title}`)).click();
 }
 
 export async function openImport(

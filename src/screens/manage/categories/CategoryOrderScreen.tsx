@@ -12,11 +12,13 @@ import { Text } from '../../../components/Text';
 import { moveId, sortCategories } from '../../../domain/categoryOrder';
 import { useAction } from '../../../hooks/useAction';
 import { useContainer } from '../../../hooks/useContainer';
+import { useTheme } from '../../../theme';
 import { useFinishEditing } from '../curation/useFinishEditing';
 import { useFullDirectory } from '../curation/useFullDirectory';
 
 export function CategoryOrderScreen(): ReactElement {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const { curation } = useContainer();
   const { categories } = useFullDirectory();
   const finishEditing = useFinishEditing();
@@ -48,7 +50,7 @@ export function CategoryOrderScreen(): ReactElement {
             tone={color}
             title={title}
             control={
-              <View style={styles.buttons}>
+              <View style={!isLargeText && styles.buttonRow}>
                 <IconButton
                   icon="arrow-up"
                   label={t('curation.categories.moveUp', { title })}
@@ -72,5 +74,5 @@ export function CategoryOrderScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row' },
+  buttonRow: { flexDirection: 'row' },
 });
