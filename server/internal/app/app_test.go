@@ -54,9 +54,7 @@ func TestServe_FinishesActiveRequestAtShutdown(t *testing.T) {
 	require.NoError(t, lockHolder.Exec("SELECT FROM users FOR UPDATE").Error)
 	status := make(chan int, 1)
 	go func() { status <- resident.Patch("/me", api.UserUpdate{DisplayName: new("Anna")}).Status }()
-	testutil.WaitUntil(t, func() bool {
-		return server.CountRows("(SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock') AS waiting") > 0
-	})
+	server.WaitForBlockedQueries(1)
 
 	go server.Stop()
 	testutil.WaitUntil(t, func() bool { return strings.Contains(server.GetLog(), "shutting down") })

@@ -105,6 +105,21 @@ func (c *Client) UploadWithOptions(path, fileName string, content []byte, option
 func (c *Client) Send(method, path, contentType string, body io.Reader) *Response {
 	t := c.server.t
 	t.Helper()
+	request := c.BuildRequest(method, path, contentType, body)
+	received, err := c.server.httpClient.Do(request)
+	require.NoError(t, err)
+	content, err := io.ReadAll(received.Body)
+	require.NoError(t, err)
+	require.NoError(t, received.Body.Close())
+	response := &Response{Status: received.StatusCode, Header: received.Header, Body: content, t: t}
+	require.NoError(t, validateResponse(request, response), "the response to %s %s violates the contract", method, path)
+	return response
+}
+
+// BuildRequest returns a request with the client's headers, for a test that expects no response.
+func (c *Client) BuildRequest(method, path, contentType string, body io.Reader) *http.Request {
+	t := c.server.t
+	t.Helper()
 	url := c.server.URL + strings.TrimPrefix(path, c.server.Config.PublicURL)
 	request, err := http.NewRequestWithContext(t.Context(), method, url, body)
 	require.NoError(t, err)
@@ -115,15 +130,7 @@ func (c *Client) Send(method, path, contentType string, body io.Reader) *Respons
 	if c.session != nil {
 		request.Header.Set("Authorization", "Bearer "+c.GetAccessToken())
 	}
-
-	received, err := c.server.httpClient.Do(request)
-	require.NoError(t, err)
-	content, err := io.ReadAll(received.Body)
-	require.NoError(t, err)
-	require.NoError(t, received.Body.Close())
-	response := &Response{Status: received.StatusCode, Header: received.Header, Body: content, t: t}
-	require.NoError(t, validateResponse(request, response), "the response to %s %s violates the contract", method, path)
-	return response
+	return request
 }
 
 func (c *Client) encodeJSON(value any) []byte {

@@ -13,6 +13,8 @@ import (
 	"sync"
 	"testing"
 
+	"github.com/stretchr/testify/require"
+
 	"belfry/server/internal/mail"
 )
 
@@ -23,26 +25,34 @@ type Inbox struct {
 	URL string
 
 	t               testing.TB
+	listener        net.Listener
 	mutex           sync.Mutex
 	messages        []mail.Message
 	recipientStatus int
+	// failingCommand is the SMTP command that the inbox answers by closing the connection.
+	failingCommand string
 }
 
 // NewInbox starts an inbox on a loopback port.
 func NewInbox(t testing.TB) *Inbox {
 	t.Helper()
 	listener := listenOnLoopback(t)
-	inbox := &Inbox{URL: "smtp://" + listener.Addr().String(), t: t, recipientStatus: smtpAccepted}
-	go func() {
-		for {
-			connection, err := listener.Accept()
-			if err != nil {
-				return
-			}
-			go inbox.serve(connection)
-		}
-	}()
+	inbox := &Inbox{URL: "smtp://" + listener.Addr().String(), t: t, listener: listener, recipientStatus: smtpAccepted}
+	go inbox.accept(listener)
 	return inbox
+}
+
+// Stop closes the port, so that connections are refused until Restart.
+func (i *Inbox) Stop() {
+	i.t.Helper()
+	require.NoError(i.t, i.listener.Close())
+}
+
+// Restart opens the port again after Stop.
+func (i *Inbox) Restart() {
+	i.t.Helper()
+	i.listener = listen(i.t, i.listener.Addr().String())
+	go i.accept(i.listener)
 }
 
 // SetRecipientStatus sets the SMTP status that answers RCPT TO: 250 accepts, 4xx is a temporary
@@ -53,11 +63,25 @@ func (i *Inbox) SetRecipientStatus(status int) {
 	i.recipientStatus = status
 }
 
+// DisconnectAt makes the inbox close each connection on receiving command, such as "QUIT". An
+// empty command ends that.
+func (i *Inbox) DisconnectAt(command string) {
+	i.mutex.Lock()
+	defer i.mutex.Unlock()
+	i.failingCommand = command
+}
+
 // GetMessages returns the messages to recipient, oldest first.
 func (i *Inbox) GetMessages(recipient string) []mail.Message {
 	i.mutex.Lock()
 	defer i.mutex.Unlock()
 	return slices.DeleteFunc(slices.Clone(i.messages), func(message mail.Message) bool { return message.To != recipient })
+}
+
+func (i *Inbox) accept(listener net.Listener) {
+	for connection, err := listener.Accept(); err == nil; connection, err = listener.Accept() {
+		go i.serve(connection)
+	}
 }
 
 func (i *Inbox) serve(connection net.Conn) {
@@ -69,6 +93,8 @@ func (i *Inbox) serve(connection net.Conn) {
 			return
 		}
 		switch command, argument, _ := strings.Cut(line, " "); command {
+		case i.getFailingCommand():
+			return
 		case "RCPT":
 			// Like a real server, it quotes the address in its answer.
 			err = session.PrintfLine("%d %s", i.getRecipientStatus(), argument)
@@ -86,6 +112,12 @@ func (i *Inbox) getRecipientStatus() int {
 	i.mutex.Lock()
 	defer i.mutex.Unlock()
 	return i.recipientStatus
+}
+
+func (i *Inbox) getFailingCommand() string {
+	i.mutex.Lock()
+	defer i.mutex.Unlock()
+	return i.failingCommand
 }
 
 func (i *Inbox) receive(session *textproto.Conn) error {

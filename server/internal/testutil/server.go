@@ -150,7 +150,12 @@ func startInstance(t testing.TB, settings config.Config, listener net.Listener, 
 
 func listenOnLoopback(t testing.TB) net.Listener {
 	t.Helper()
-	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
+	return listen(t, "127.0.0.1:0")
+}
+
+func listen(t testing.TB, address string) net.Listener {
+	t.Helper()
+	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", address)
 	require.NoError(t, err)
 	t.Cleanup(func() { _ = listener.Close() })
 	return listener
