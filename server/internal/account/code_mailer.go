@@ -66,8 +66,9 @@ func (m *CodeMailer) processRequest(ctx context.Context, request codeRequest) er
 		nextAttempt = new(m.Now().Add(sendRetryDelay))
 	}
 	// The outcome is recorded even during a shutdown, so that a delivered code is not replaced.
-	err := m.DB.WithContext(context.WithoutCancel(ctx)).
-		Exec("UPDATE code_requests SET send_at = ? WHERE id = ? AND send_at IS NOT NULL", nextAttempt, request.ID).Error
+	err := m.DB.WithContext(context.WithoutCancel(ctx)).Exec(
+		"UPDATE code_requests SET send_at = ?, smtp_unavailable = ? WHERE id = ? AND send_at IS NOT NULL",
+		nextAttempt, errors.Is(sendError, mail.ErrServerUnavailable), request.ID).Error
 	return errors.Join(sendError, err)
 }
 

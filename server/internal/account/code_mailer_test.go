@@ -103,3 +103,23 @@ func TestSignIn_ForgetsUnusedAddressAfterOneHour(t *testing.T) {
 
 	require.Zero(t, server.CountRows("code_requests"))
 }
+
+func TestCodeMailer_DoesNotRepeatMailWhenConnectionFailsAfterDelivery(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t)
+	server.Inbox.DisconnectAt("QUIT")
+	receiveCode(t, server, email)
+
+	server.Clock.Advance(time.Minute)
+	server.RunJobs()
+
+	require.Len(t, server.Inbox.GetMessages(email), 1)
+}
+
+func TestRequestCode_IsNotRefusedForTemporaryFailureOfAnotherRecipient(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t)
+	failCodeMail(t, server, smtpTemporaryFailure)
+
+	sendCodeRequest(server, "neighbour@example.org").RequireStatus(http.StatusNoContent)
+}

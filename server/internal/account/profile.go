@@ -28,6 +28,10 @@ func (u *Users) UpdateProfile(ctx context.Context, id uuid.UUID, update ProfileU
 			if err != nil {
 				return err
 			}
+			// The name appears on the user's earlier posts, so a new one would be a way to post.
+			if user.Blocked && user.DisplayName != nil && *user.DisplayName != name {
+				return errBlockedRename
+			}
 			user.DisplayName = &name
 		}
 		if update.AcceptsRules != nil {

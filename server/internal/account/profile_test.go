@@ -1,6 +1,7 @@
 package account_test
 
 import (
+	"net/http"
 	"strings"
 	"testing"
 
@@ -53,4 +54,11 @@ func TestUpdateMe_ExplainsInvalidDisplayName(t *testing.T) {
 	} {
 		require.Equal(t, expected, client.Patch("/me", api.UserUpdate{DisplayName: &name}).RequireFieldError("displayName"))
 	}
+}
+
+func TestUpdateMe_RefusesNewNameOfBlockedUser(t *testing.T) {
+	t.Parallel()
+	client := testutil.NewServer(t).SignIn(account.RoleResident, testutil.Blocked)
+
+	client.Patch("/me", api.UserUpdate{DisplayName: new("Buy my tyres")}).RequireError(http.StatusForbidden, "blocked_rename")
 }

@@ -50,6 +50,9 @@ func (s *SignIn) RequestCode(ctx context.Context, email, language string) error 
 		return err
 	}
 	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := checkMailAvailable(tx); err != nil {
+			return err
+		}
 		if err := s.checkRequestLimit(tx, email); err != nil {
 			return err
 		}
@@ -116,6 +119,19 @@ func (s *SignIn) DeleteExpired(ctx context.Context) error {
 	err = db.Delete(&codeRequest{}, "created_at <= ? AND (code_hash IS NULL OR send_at IS NOT NULL)", now.Add(-codeRequestWindow)).Error
 	if err != nil {
 		return fmt.Errorf("delete expired code requests: %w", err)
+	}
+	return nil
+}
+
+// checkMailAvailable refuses a request during an SMTP outage, instead of promising a mail and using
+// up the limit of the address. The retries of the waiting request detect the end of the outage.
+func checkMailAvailable(tx *gorm.DB) error {
+	var waitingCount int64
+	if err := tx.Model(&codeRequest{}).Where("send_at IS NOT NULL AND smtp_unavailable").Count(&waitingCount).Error; err != nil {
+		return err
+	}
+	if waitingCount > 0 {
+		return errMailUnavailable
 	}
 	return nil
 }

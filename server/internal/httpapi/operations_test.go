@@ -57,8 +57,9 @@ var operationTable = map[string]operationRow{
 		return request{path: "/auth/sign-out", body: object{"deviceId": uuid.New()}}
 	}},
 	"getMe": {signedIn, buildFixedPath("/me")},
-	"updateMe": {signedIn, func(*fixture) request {
-		return request{path: "/me", body: object{"displayName": "Anna", "acceptsRules": true, "receivesDigest": false}}
+	"updateMe": {signedIn, func(f *fixture) request {
+		// A blocked user may not choose another name.
+		return request{path: "/me", body: object{"displayName": *f.caller.User.DisplayName, "acceptsRules": true, "receivesDigest": false}}
 	}},
 	"deleteMe": {signedIn, buildFixedPath("/me")},
 	"exportMe": {signedIn, buildFixedPath("/me/export")},

@@ -16,8 +16,12 @@ import (
 
 const sendTimeout = 15 * time.Second
 
-// ErrRecipientRejected means that sending to this address again would fail too.
-var ErrRecipientRejected = errors.New("recipient rejected permanently")
+var (
+	// ErrRecipientRejected means that sending to this address again would fail too.
+	ErrRecipientRejected = errors.New("recipient rejected permanently")
+	// ErrServerUnavailable means that connecting or logging in failed, whoever the recipient is.
+	ErrServerUnavailable = errors.New("SMTP server unavailable")
+)
 
 // Message is one e-mail.
 type Message struct {
@@ -86,14 +90,19 @@ func (s *SMTPSender) Send(ctx context.Context, message Message) error {
 	if err != nil {
 		return fmt.Errorf("configure SMTP client: %w", err)
 	}
-	return redactRecipient(client.DialAndSendWithContext(ctx, email))
+	err = client.DialAndSendWithContext(ctx, email)
+	// A failure after the server has accepted the message must not cause a second one.
+	if err == nil || email.IsDelivered() {
+		return nil
+	}
+	return classifyError(err)
 }
 
-// redactRecipient keeps only the status of a delivery error, whose text quotes the address.
-func redactRecipient(err error) error {
+// classifyError keeps only the status of a delivery error, whose text quotes the address.
+func classifyError(err error) error {
 	sendError, ok := errors.AsType[*gomail.SendError](err)
 	if !ok {
-		return err
+		return fmt.Errorf("%w: %w", ErrServerUnavailable, err)
 	}
 	if sendError.Reason == gomail.ErrSMTPRcptTo && sendError.ErrorCode() >= 500 {
 		return fmt.Errorf("%w: SMTP status %d", ErrRecipientRejected, sendError.ErrorCode())

@@ -1,6 +1,8 @@
 error.blocked: The town hall has blocked your account from posting. Please contact the town hall if you have questions.
 error.invalid_code: That code is not right. Please check it and try again.
 error.code_expired: That code is no longer valid. Please ask for a new one.
+error.mail_unavailable: We cannot send e-mails right now. Please try again in a few minutes.
+error.blocked_rename: You cannot change your name while your account is blocked. Please contact the town hall if you have questions.
 error.last_maintainer: This is the only maintainer. Please make someone else a maintainer first.
 error.staff_not_blockable: Editors and maintainers cannot be blocked. A maintainer must remove the role first.
 error.blocked_not_grantable: This person is blocked. Please unblock them before you give them a role.
