@@ -17,7 +17,7 @@ func (h *Handlers) CreateNews(ctx context.Context, request api.CreateNewsRequest
 
 func (h *Handlers) UpdateNews(ctx context.Context, request api.UpdateNewsRequestObject) (api.UpdateNewsResponseObject, error) {
 	body := request.Body
-	item, err := h.News.Update(ctx, getUser(ctx).ID, request.ID, body.Version, toNewsInput(api.NewsInput{
+	item, err := h.News.Update(ctx, getIdempotencyKey(ctx), request.ID, body.Version, toNewsInput(api.NewsInput{
 		Title:       body.Title,
 		Body:        body.Body,
 		Status:      body.Status,

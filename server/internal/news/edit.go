@@ -28,17 +28,23 @@ func (s *Service) Create(ctx context.Context, key idempotency.Key, input Input) 
 	})
 }
 
-// Update replaces an item, unless it has changed since the editor loaded that version.
-func (s *Service) Update(ctx context.Context, editorID, id uuid.UUID, version int, input Input) (Item, error) {
+// Update replaces an item, unless it has changed since the editor loaded that version. A
+// repeated key changes nothing and returns the stored item.
+func (s *Service) Update(ctx context.Context, key idempotency.Key, id uuid.UUID, version int, input Input) (Item, error) {
+	// A key that is reused for another item or version must not suppress its change.
+	key.Operation += fmt.Sprintf(" %s %d", id, version)
 	return s.write(ctx, func(tx *gorm.DB) (Item, error) {
 		item, err := lockItem(tx, id)
 		if err != nil {
 			return Item{}, err
 		}
+		if _, isNew, err := idempotency.Claim(tx, key); err != nil || !isNew {
+			return item, err
+		}
 		if item.Version != version {
 			return Item{}, apperror.ErrVersionConflict
 		}
-		return s.save(tx, item, editorID, input)
+		return s.save(tx, item, key.UserID, input)
 	})
 }
 

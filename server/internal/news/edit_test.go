@@ -123,6 +123,18 @@ func TestUpdate_RefusesAStaleVersion(t *testing.T) {
 	assert.Equal(t, []string{"Colleague's title"}, f.listTitles(""))
 }
 
+func TestUpdate_AnswersARetryWithoutAConflict(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	item := f.create(nil)
+	f.editor = f.editor.WithHeader("Idempotency-Key", "save-1")
+	expected := f.update(item, fields{"title": "Corrected"})
+
+	actual := f.update(item, fields{"title": "Corrected"})
+
+	assert.Equal(t, expected, actual)
+}
+
 func TestUpdate_AcceptsOneOfSeveralParallelSaves(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)

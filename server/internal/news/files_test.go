@@ -2,6 +2,7 @@ package news_test
 
 import (
 	"net/http"
+	"strings"
 	"testing"
 	"time"
 
@@ -113,6 +114,26 @@ func TestFiles_MustBeTheEditorsUnusedUploadsOfTheRightType(t *testing.T) {
 			f.editor.Post("/news", buildInput(fields{"images": listImages(valid, invalid)})).RequireFieldError("images.1.id")
 
 			assert.Equal(t, 1, f.CountRows("news_items"))
+		})
+	}
+}
+
+func TestFiles_OfAnItemThatIsUnpublishedDuringAReadAreNotSigned(t *testing.T) {
+	t.Parallel()
+	for _, route := range []string{"/news", "/news/ID", "/share/news/ID", "/feeds/news.atom"} {
+		t.Run(route, func(t *testing.T) {
+			t.Parallel()
+			f := newFixture(t)
+			item := f.create(fields{"images": []api.NewsImageInput{f.uploadImage("Plan")}})
+			unpublishing := f.LockTable("news_files")
+			read := testutil.SendInBackground(func() *testutil.Response {
+				return f.reader.Get(strings.Replace(route, "ID", item.ID.String(), 1))
+			})
+			f.WaitForBlockedQueries(1)
+
+			require.NoError(t, unpublishing.Exec("UPDATE media SET access = 'private'").Commit().Error)
+
+			assert.NotContains(t, string((<-read).RequireStatus(http.StatusOK).Body), "signature")
 		})
 	}
 }

@@ -74,7 +74,7 @@ func (s *Service) List(ctx context.Context, filter Filter, cursor *string) (pagi
 			query = query.Where("(publish_at, id) < (?, ?)", after.Time, after.ID)
 		}
 		var rows []Item
-		if err := withFiles(query).Limit(paging.PageSize + 1 - len(items)).Find(&rows).Error; err != nil {
+		if err := withPublicFiles(query).Limit(paging.PageSize + 1 - len(items)).Find(&rows).Error; err != nil {
 			return paging.Page[Item]{}, fmt.Errorf("list news: %w", err)
 		}
 		items = append(items, rows...)
@@ -87,7 +87,7 @@ func (s *Service) List(ctx context.Context, filter Filter, cursor *string) (pagi
 // ListNewest returns the count newest published items, whether pinned or not.
 func (s *Service) ListNewest(ctx context.Context, count int) ([]Item, error) {
 	var items []Item
-	if err := withFiles(s.queryPublished(ctx)).Order(newestFirst).Limit(count).Find(&items).Error; err != nil {
+	if err := withPublicFiles(s.queryPublished(ctx)).Order(newestFirst).Limit(count).Find(&items).Error; err != nil {
 		return nil, fmt.Errorf("list newest news: %w", err)
 	}
 	return items, nil

@@ -56,28 +56,28 @@ func (s *Service) storeVersion(tx *gorm.DB, item *Item, previousStatus Status) e
 		return fmt.Errorf("save news item %s: %w", item.ID, err)
 	}
 
-	if isPublished == (previousStatus == StatusPublished) {
-		return nil
-	}
-	if err := s.updatePush(tx, *item, isFirstPublication); err != nil || !isPublished {
+	if err := s.updatePush(tx, *item, isFirstPublication); err != nil {
 		return err
+	}
+	if !isPublished || previousStatus == StatusPublished {
+		return nil
 	}
 	return audit.Record(tx, audit.Entry{Action: audit.NewsPublished, ActorID: item.EditorID, Subject: item.Title})
 }
 
 func (s *Service) updatePush(tx *gorm.DB, item Item, isFirstPublication bool) error {
-	switch {
-	case !item.PushSent:
+	if !item.PushSent {
 		return nil
-	case isFirstPublication:
-		return s.pushSender.SendNews(tx, push.NewsPush{
-			NewsID:     item.ID,
-			Title:      item.Title,
-			Teaser:     BuildTeaser(item.Body),
-			VillageIDs: item.VillageIDs,
-			IsUrgent:   item.IsUrgent(s.now()),
-		})
-	default:
-		return s.pushSender.SetNewsPublished(tx, item.ID, item.Status == StatusPublished)
 	}
+	message := push.NewsPush{
+		NewsID:     item.ID,
+		Title:      item.Title,
+		Teaser:     BuildTeaser(item.Body),
+		VillageIDs: item.VillageIDs,
+		IsUrgent:   item.IsUrgent(s.now()),
+	}
+	if isFirstPublication {
+		return s.pushSender.SendNews(tx, message)
+	}
+	return s.pushSender.UpdateNews(tx, message, item.Status == StatusPublished)
 }

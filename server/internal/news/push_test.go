@@ -76,6 +76,19 @@ func TestPush_OpensTheItem(t *testing.T) {
 	assert.True(t, item.PushSent)
 }
 
+func TestPush_CarriesACorrectionToADeviceThatHasNotFetchedIt(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	phone := f.registerDevice("")
+	item := f.create(fields{"sendPush": true, "title": "Fine for Jonas B.", "body": "Jonas B. has been fined."})
+
+	f.update(item, fields{"title": "Fine issued", "body": "A resident has been fined."})
+
+	actual := phone.fetch()
+	require.Len(t, actual, 1)
+	assert.Equal(t, []string{"Fine issued", "A resident has been fined."}, []string{actual[0].Title, actual[0].Body})
+}
+
 func TestPush_GoesToTheItemsVillagesAndToDevicesWithoutOne(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)

@@ -11,6 +11,7 @@ import (
 	"belfry/server/internal/apperror"
 	"belfry/server/internal/clock"
 	"belfry/server/internal/config"
+	"belfry/server/internal/media"
 	"belfry/server/internal/push"
 )
 
@@ -18,8 +19,8 @@ import (
 // publication was committed.
 type PushSender interface {
 	SendNews(tx *gorm.DB, message push.NewsPush) error
-	// SetNewsPublished holds back or resumes the notifications that were not yet fetched.
-	SetNewsPublished(tx *gorm.DB, newsID uuid.UUID, isPublished bool) error
+	// UpdateNews corrects, holds back or resumes the notifications that were not yet fetched.
+	UpdateNews(tx *gorm.DB, message push.NewsPush, isPublished bool) error
 	DeleteNews(tx *gorm.DB, newsID uuid.UUID) error
 	// EmitPending tells connected devices about what has been committed.
 	EmitPending(ctx context.Context)
@@ -45,7 +46,7 @@ func (s *Service) Get(ctx context.Context, id uuid.UUID) (Item, error) {
 
 // GetPublished reports a draft or a scheduled item as not found.
 func (s *Service) GetPublished(ctx context.Context, id uuid.UUID) (Item, error) {
-	return findItem(s.queryPublished(ctx), id)
+	return takeItem(withPublicFiles(s.queryPublished(ctx)), id)
 }
 
 // The status is a literal, so that a prepared statement can use the partial indexes.
@@ -54,8 +55,12 @@ func (s *Service) queryPublished(ctx context.Context) *gorm.DB {
 }
 
 func findItem(query *gorm.DB, id uuid.UUID) (Item, error) {
+	return takeItem(withFiles(query), id)
+}
+
+func takeItem(query *gorm.DB, id uuid.UUID) (Item, error) {
 	var item Item
-	err := withFiles(query).Take(&item, "id = ?", id).Error
+	err := query.Take(&item, "id = ?", id).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return Item{}, apperror.ErrNotFound
 	}
@@ -65,9 +70,15 @@ func findItem(query *gorm.DB, id uuid.UUID) (Item, error) {
 	return item, nil
 }
 
-// withFiles loads each item's files, and leaves out the search_text column.
-func withFiles(query *gorm.DB) *gorm.DB {
+// withFiles loads each item's files that meet mediaConditions, and leaves out the search_text column.
+func withFiles(query *gorm.DB, mediaConditions ...any) *gorm.DB {
 	return query.Session(&gorm.Session{QueryFields: true}).Preload("Files", func(files *gorm.DB) *gorm.DB {
-		return files.InnerJoins("Media").Order("position")
+		return files.InnerJoins("Media", mediaConditions...).Order("position")
 	})
+}
+
+// withPublicFiles is withFiles for residents. The files are read after the item, which may have
+// become a draft in between; its files would then be handed out with signed URLs.
+func withPublicFiles(query *gorm.DB) *gorm.DB {
+	return withFiles(query, query.Session(&gorm.Session{NewDB: true}).Where(&media.File{Access: media.AccessPublic}))
 }

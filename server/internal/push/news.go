@@ -39,14 +39,17 @@ func (s *Sender) SendNews(tx *gorm.DB, news NewsPush) error {
 	}, selectNewsAudience(tx, villageIDs))
 }
 
-// SetNewsPublished suspends an item's push while the item is unpublished, and then resumes it for
-// the devices that have not acknowledged it.
-func (s *Sender) SetNewsPublished(tx *gorm.DB, newsID uuid.UUID, isPublished bool) error {
-	isSuspended := !isPublished
-	err := tx.Model(&storedNotification{}).Where("news_id = ? AND suspended <> ?", newsID, isSuspended).
-		Updates(map[string]any{"suspended": isSuspended, "emitted": false}).Error
+// UpdateNews replaces the text of an item's push, so that what an editor has removed reaches no
+// further device. It suspends the push while the item is unpublished, and then resumes it for the
+// devices that have not acknowledged it.
+func (s *Sender) UpdateNews(tx *gorm.DB, news NewsPush, isPublished bool) error {
+	err := tx.Exec(`
+		UPDATE notifications
+		SET arguments = jsonb_build_object('Title', ?::text, 'Teaser', ?::text),
+			suspended = ?, emitted = emitted AND NOT suspended
+		WHERE news_id = ?`, news.Title, news.Teaser, !isPublished, news.NewsID).Error
 	if err != nil {
-		return fmt.Errorf("set suspended=%t on the push of news %s: %w", isSuspended, newsID, err)
+		return fmt.Errorf("update the push of news %s: %w", news.NewsID, err)
 	}
 	return nil
 }
