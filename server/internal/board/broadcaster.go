@@ -70,19 +70,22 @@ func (b *Broadcaster) announceDeletion(id uuid.UUID) {
 	b.publisher.PublishPostDeleted(id)
 }
 
+// announcePost publishes under a lock on the post, so that the event cannot follow the one that a
+// concurrent hiding or deletion causes.
 func (b *Broadcaster) announcePost(ctx context.Context, id uuid.UUID, publish func(Post, []uuid.UUID)) {
-	db := b.db.WithContext(ctx)
-	post, err := findPost(db, nil, id)
-	if errors.Is(err, apperror.ErrNotFound) {
-		return
-	}
-	var mutingUserIDs []uuid.UUID
-	if err == nil {
-		err = db.Table("mutes").Where("muted_user_id = ?", post.AuthorID).Pluck("user_id", &mutingUserIDs).Error
-	}
-	if err != nil {
+	err := b.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		post, err := findLockedPost(tx, nil, id)
+		if err != nil {
+			return err
+		}
+		var mutingUserIDs []uuid.UUID
+		if err := tx.Table("mutes").Where("muted_user_id = ?", post.AuthorID).Pluck("user_id", &mutingUserIDs).Error; err != nil {
+			return err
+		}
+		publish(post, mutingUserIDs)
+		return nil
+	})
+	if err != nil && !errors.Is(err, apperror.ErrNotFound) {
 		b.logger.WarnContext(ctx, "announce post", "postId", id, "error", err)
-		return
 	}
-	publish(post, mutingUserIDs)
 }

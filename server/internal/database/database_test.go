@@ -59,3 +59,12 @@ func TestIsUnavailable_DoesNotHoldForInvalidQuery(t *testing.T) {
 
 	require.False(t, database.IsUnavailable(db.Exec("SELECT 1 / 0").Error))
 }
+
+func TestOpenRedis_OmitsPasswordFromError(t *testing.T) {
+	t.Parallel()
+
+	_, err := database.OpenRedis("redis://:top%secret@127.0.0.1")
+
+	require.ErrorContains(t, err, "REDIS_URL")
+	require.NotContains(t, err.Error(), "secret")
+}

@@ -13,15 +13,17 @@ import (
 // SQLSTATE classes that describe the server's condition instead of a mistake in the query.
 const (
 	classConnectionException   = "08"
+	classTransactionRollback   = "40"
 	classInsufficientResources = "53"
 	classOperatorIntervention  = "57"
 )
 
 // IsUnavailable reports whether err means that PostgreSQL is unreachable, restarting or
-// overloaded, so that the same request may succeed later.
+// overloaded, or has resolved a deadlock, so that the same request may succeed later.
 func IsUnavailable(err error) bool {
 	if serverError, ok := errors.AsType[*pgconn.PgError](err); ok {
 		return strings.HasPrefix(serverError.Code, classConnectionException) ||
+			strings.HasPrefix(serverError.Code, classTransactionRollback) ||
 			strings.HasPrefix(serverError.Code, classInsufficientResources) ||
 			strings.HasPrefix(serverError.Code, classOperatorIntervention)
 	}

@@ -1,7 +1,7 @@
 package database
 
 import (
-	"fmt"
+	"errors"
 	"time"
 
 	"github.com/redis/go-redis/v9"
@@ -14,7 +14,8 @@ const redisTimeout = 500 * time.Millisecond
 func OpenRedis(url string) (*redis.Client, error) {
 	options, err := redis.ParseURL(url)
 	if err != nil {
-		return nil, fmt.Errorf("parse REDIS_URL: %w", err)
+		// err can quote the whole URL, with its password.
+		return nil, errors.New("REDIS_URL must have the form redis[s]://[user:password@]host[:port][/database]")
 	}
 	options.ContextTimeoutEnabled = true
 	options.MaxRetries = -1

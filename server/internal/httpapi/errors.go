@@ -63,7 +63,8 @@ func classifyError(err error) *apperror.Error {
 		return apperror.ErrTooLarge
 	}
 	switch {
-	case errors.Is(err, gorm.ErrRecordNotFound):
+	// A foreign key that no service expects to fail has lost its row to a concurrent deletion.
+	case errors.Is(err, gorm.ErrRecordNotFound), errors.Is(err, gorm.ErrForeignKeyViolated):
 		return apperror.ErrNotFound
 	case errors.Is(err, context.DeadlineExceeded), database.IsUnavailable(err):
 		return apperror.ErrUnavailable
