@@ -61,6 +61,29 @@ func grantRole(ctx context.Context, environment map[string]string, email, role s
 	})
 }
 
+// deleteAccount needs all settings, because every feature takes part in a deletion.
+func deleteAccount(ctx context.Context, environment map[string]string, email string) (err error) {
+	settings, err := config.Load(environment)
+	if err != nil {
+		return err
+	}
+	instance, err := app.New(ctx, settings, clock.System, slog.Default())
+	if err != nil {
+		return err
+	}
+	defer func() { err = errors.Join(err, instance.Close()) }()
+
+	user, err := instance.Handlers.Users.GetByEmail(ctx, email)
+	if err != nil {
+		return err
+	}
+	if err := instance.Handlers.PersonalData.Delete(ctx, user.ID); err != nil {
+		return err
+	}
+	fmt.Printf("The account %s has been deleted.\n", user.Email)
+	return nil
+}
+
 func useDatabase(environment map[string]string, use func(*gorm.DB) error) error {
 	settings, err := config.LoadDatabase(environment)
 	if err != nil {

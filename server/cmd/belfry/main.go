@@ -16,6 +16,7 @@ const usage = `Usage:
   belfry serve                  Serve the API and run the background jobs
   belfry migrate                Apply the pending database migrations
   belfry grant-role EMAIL ROLE  Assign resident, editor or maintainer, creating the account if needed
+  belfry delete-account EMAIL   Delete an account with its posts, hearts and flags
 
 Settings come from environment variables; see docs/configuration.md.`
 
@@ -46,6 +47,8 @@ func runCommand(ctx context.Context, arguments []string, environment map[string]
 		return migrate(ctx, environment)
 	case command == "grant-role" && len(operands) == 2:
 		return grantRole(ctx, environment, operands[0], operands[1]) //nolint:gosec // The case checks the length.
+	case command == "delete-account" && len(operands) == 1:
+		return deleteAccount(ctx, environment, operands[0])
 	case command == "help", command == "--help", command == "-h":
 		fmt.Println(usage)
 		return nil

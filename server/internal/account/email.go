@@ -1,6 +1,8 @@
 package account
 
 import (
+	"context"
+	"fmt"
 	"strings"
 	"sync"
 
@@ -17,4 +19,17 @@ func normalizeEmail(email string) (string, error) {
 		return "", errInvalidEmail
 	}
 	return normalized, nil
+}
+
+// GetByEmail returns the account of an address that an operator has typed.
+func (u *Users) GetByEmail(ctx context.Context, email string) (User, error) {
+	normalized, err := normalizeEmail(email)
+	if err != nil {
+		return User{}, fmt.Errorf("%q is not a valid e-mail address", email)
+	}
+	var user User
+	if err := u.db.WithContext(ctx).Take(&user, "email = ?", normalized).Error; err != nil {
+		return User{}, fmt.Errorf("find the account of %s: %w", normalized, err)
+	}
+	return user, nil
 }
