@@ -4,10 +4,10 @@ import { createBoard, type Board } from './stores/board/createBoard';
 import { createCompose, type Compose } from './stores/compose/createCompose';
 import { createCore, type Core, type CoreOptions } from './stores/createCore';
 import { createRuntime, type Runtime } from './stores/createRuntime';
-import { createCuration, type Curation } from './stores/curation/createCuration';
 import { createDirectory, type Directory } from './stores/directory/createDirectory';
 import { createWaste, type Waste } from './stores/directory/createWaste';
 import { createManage, type Manage } from './stores/manage/createManage';
+import { createPortalEditing, type PortalEditing } from './stores/manage/createPortalEditing';
 import { createNews, type News } from './stores/news/createNews';
 import {
   createNotifications,
@@ -30,7 +30,7 @@ export interface Container extends Core, Runtime {
   notifications: Notifications;
   profile: Profile;
   manage: Manage;
-  curation: Curation;
+  portalEditing: PortalEditing;
 }
 
 export function createContainer(adapters: PlatformAdapters, options: ContainerOptions): Container {
@@ -43,7 +43,7 @@ export function createContainer(adapters: PlatformAdapters, options: ContainerOp
   const notifications = createNotifications(core, { news, waste }, options.pushGateway);
   const profile = createProfile(core, board, notifications);
   const manage = createManage(core, news, board);
-  const curation = createCuration(core, { directory, waste, summary: manage.summary });
+  const portalEditing = createPortalEditing(core, { directory, waste, summary: manage.summary });
 
   return {
     ...core,
@@ -56,6 +56,6 @@ export function createContainer(adapters: PlatformAdapters, options: ContainerOp
     directory,
     waste,
     manage,
-    curation,
+    portalEditing,
   };
 }

@@ -26,7 +26,7 @@ async function openBakery(app: App, data: TestData): Promise<void> {
 async function openCategories(app: App, data: TestData): Promise<void> {
   await data.createEntry();
   await openCuration(app, data, 'directory');
-  await getButton(app, app.t('curation.categories.title')).click();
+  await getButton(app, app.t('directoryEditor.categories.title')).click();
 }
 
 function openFirstSlotDay(app: App): Promise<void> {
@@ -36,12 +36,12 @@ function openFirstSlotDay(app: App): Promise<void> {
 scene('curation-home-notice', async ({ app, data }) => {
   await createCollection(data, 'paper', 9);
   await openManage(app, data, 'maintainer');
-  await expect(app.getByText(app.t('curation.home.expiring'))).toBeVisible();
+  await expect(app.getByText(app.t('wasteEditor.home.expiring'))).toBeVisible();
 });
 
 scene('curation-directory-empty', async ({ app, data }) => {
   await openCuration(app, data, 'directory');
-  await expect(app.getByText(app.t('curation.directory.empty.title'))).toBeVisible();
+  await expect(app.getByText(app.t('directoryEditor.directory.empty.title'))).toBeVisible();
 });
 
 scene('curation-directory-loading', async ({ app, data }) => {
@@ -53,89 +53,89 @@ scene('curation-directory-loading', async ({ app, data }) => {
 scene('curation-directory-offline', async ({ app, data }) => {
   await openManage(app, data, 'maintainer');
   await app.goOffline();
-  await app.getByRole('button', app.t('curation.directory.title')).click();
+  await app.getByRole('button', app.t('directoryEditor.directory.title')).click();
   await expect(app.getByText(app.t('common.offlineState.title'))).toBeVisible();
 });
 
 scene('curation-directory-no-results', async ({ app, data }) => {
   await openCuration(app, data, 'directory');
   await app.getByRole('searchbox').fill('zeppelin');
-  await expect(app.getByText(app.t('curation.directory.noResults.title'))).toBeVisible();
+  await expect(app.getByText(app.t('directoryEditor.directory.noResults.title'))).toBeVisible();
 });
 
 scene('curation-entry-invalid', async ({ app, data }) => {
   await openCuration(app, data, 'directory');
-  await getButton(app, app.t('curation.entry.new')).click();
+  await getButton(app, app.t('directoryEditor.entry.new')).click();
   await getButton(app, app.t('common.save')).click();
   await expect(app.getByText(app.t('common.form.required'))).toHaveCount(2);
 });
 
 scene('curation-entry', async ({ app, data }) => {
   await openBakery(app, data);
-  await expect(app.getByRole('heading', app.t('curation.entry.edit'))).toBeVisible();
+  await expect(app.getByRole('heading', app.t('directoryEditor.entry.edit'))).toBeVisible();
 });
 
 scene('curation-entry-hours', async ({ app, data }) => {
   await openBakery(app, data);
   await openFirstSlotDay(app);
-  await expect(getButton(app, app.t('curation.hours.copyToWeekdays'))).toBeVisible();
+  await expect(getButton(app, app.t('directoryEditor.hours.copyToWeekdays'))).toBeVisible();
 });
 
 scene('curation-entry-closed-period', async ({ app, data }) => {
   await openBakery(app, data);
-  const button = getButton(app, app.t('curation.closed.add'));
+  const button = getButton(app, app.t('directoryEditor.closed.add'));
   await button.scrollIntoViewIfNeeded();
   await expect(button).toBeInViewport();
 });
 
 scene('curation-entry-pin-and-event', async ({ app, data }) => {
   await openBakery(app, data);
-  await app.getByRole('switch', app.t('curation.event.isEvent')).click();
-  await pickDate(app, app.t('curation.event.startDate'), getFutureDate(3));
+  await app.getByRole('switch', app.t('directoryEditor.event.isEvent')).click();
+  await pickDate(app, app.t('directoryEditor.event.startDate'), getFutureDate(3));
   await getButton(app, app.t('common.save')).click();
   await expect(app.getByText(app.t('common.form.required'))).toBeInViewport();
 });
 
 scene('curation-entry-refused-phone', async ({ app, data }) => {
   await openBakery(app, data);
-  await app.getByRole('textbox', app.t('curation.fields.phone')).fill('ask at the counter');
+  await app.getByRole('textbox', app.t('directoryEditor.fields.phone')).fill('ask at the counter');
   await getButton(app, app.t('common.save')).click();
   await expect(app.getByRole('alert')).toBeInViewport();
 });
 
 scene('curation-entry-delete', async ({ app, data }) => {
   await openBakery(app, data);
-  await getButton(app, app.t('curation.entry.delete')).click();
-  await expect(app.getByText(app.t('curation.entry.deleteMessage'))).toBeVisible();
+  await getButton(app, app.t('directoryEditor.entry.delete')).click();
+  await expect(app.getByText(app.t('directoryEditor.entry.deleteMessage'))).toBeVisible();
 });
 
 scene('curation-categories', async ({ app, data }) => {
   await openCategories(app, data);
-  await expect(getButton(app, app.t('curation.categories.new'))).toBeVisible();
+  await expect(getButton(app, app.t('directoryEditor.categories.new'))).toBeVisible();
 });
 
 scene('curation-category-order', async ({ app, data }) => {
   await openCategories(app, data);
-  await getButton(app, app.t('curation.categories.reorder')).click();
-  await expect(app.getByText(app.t('curation.categories.orderHint'))).toBeVisible();
+  await getButton(app, app.t('directoryEditor.categories.reorder')).click();
+  await expect(app.getByText(app.t('directoryEditor.categories.orderHint'))).toBeVisible();
 });
 
 scene('curation-category-editor', async ({ app, data }) => {
   await openCategories(app, data);
-  await app.getByRole('button', app.t('curation.entryCount', { count: 1 })).click();
-  await expect(app.getByRole('radio', app.t('curation.icons.basket-outline'))).toBeChecked();
+  await app.getByRole('button', app.t('directoryEditor.entryCount', { count: 1 })).click();
+  await expect(app.getByRole('radio', app.t('directoryEditor.icons.basket-outline'))).toBeChecked();
 });
 
 scene('curation-category-delete', async ({ app, data }) => {
   await openCategories(app, data);
-  await app.getByRole('button', app.t('curation.entryCount', { count: 1 })).click();
-  await getButton(app, app.t('curation.categories.delete')).click();
-  await expect(getButton(app, app.t('curation.categories.moveAndDelete'))).toBeDisabled();
+  await app.getByRole('button', app.t('directoryEditor.entryCount', { count: 1 })).click();
+  await getButton(app, app.t('directoryEditor.categories.delete')).click();
+  await expect(getButton(app, app.t('directoryEditor.categories.moveAndDelete'))).toBeDisabled();
 });
 
 scene('curation-waste-empty', async ({ app, data }) => {
   await openCuration(app, data, 'waste');
-  await expect(app.getByText(app.t('curation.waste.empty.title'))).toBeVisible();
+  await expect(app.getByText(app.t('wasteEditor.empty.title'))).toBeVisible();
 });
 
 scene('curation-waste-duplicate', async ({ app, data }) => {
@@ -153,7 +153,7 @@ scene.describe(() => {
 
   scene('curation-directory', async ({ app, data }) => {
     await openCuration(app, data, 'directory');
-    await expect(getButton(app, app.t('curation.entry.new'))).toBeVisible();
+    await expect(getButton(app, app.t('directoryEditor.entry.new'))).toBeVisible();
   });
 
   scene('curation-waste', async ({ app, data }) => {

@@ -34,25 +34,25 @@ async function previewCalendar(app: App, data: TestData): Promise<void> {
 
 scene('import-directory-start', async ({ app, data }) => {
   await openImport(app, data, 'directory');
-  await expect(app.getByText(app.t('curation.import.directory.introTitle'))).toBeVisible();
+  await expect(app.getByText(app.t('imports.directory.introTitle'))).toBeVisible();
 });
 
 scene('import-checking', async ({ app, data }) => {
   await app.page.route('**/preview?*', () => undefined);
   await previewCalendar(app, data);
-  await expect(getButton(app, app.t('curation.import.checking'))).toBeVisible();
+  await expect(getButton(app, app.t('imports.checking'))).toBeVisible();
 });
 
 scene('import-invalid-encoding', async ({ app, data }) => {
   await openImport(app, data, 'directory');
   await pickImportFile(app, buildCsvFile(spreadsheetLines, 'latin1'));
-  await expect(getButton(app, app.t('curation.import.readAsWindowsText'))).toBeVisible();
+  await expect(getButton(app, app.t('imports.readAsWindowsText'))).toBeVisible();
 });
 
 scene('import-wrong-file', async ({ app, data }) => {
   await openImport(app, data, 'waste');
   await pickImportFile(app, buildCsvFile(spreadsheetLines));
-  await expect(app.getByText(app.t('curation.import.previewFailed'))).toBeVisible();
+  await expect(app.getByText(app.t('imports.previewFailed'))).toBeVisible();
 });
 
 scene('import-directory-preview', async ({ app, data }) => {
@@ -63,13 +63,13 @@ scene('import-directory-preview', async ({ app, data }) => {
 scene('import-directory-rows', async ({ app, data }) => {
   await previewSpreadsheet(app, data);
   await app.getByText('Linden Garage').scrollIntoViewIfNeeded();
-  await expect(app.getByText(app.t('curation.import.overwrite.badge'))).toBeVisible();
+  await expect(app.getByText(app.t('imports.overwrite.badge'))).toBeVisible();
 });
 
 scene('import-overwrite-question', async ({ app, data }) => {
   await previewSpreadsheet(app, data);
-  await getButton(app, app.t('curation.import.directory.apply', { count: 2 })).click();
-  await expect(getButton(app, app.t('curation.import.overwrite.confirm'))).toBeVisible();
+  await getButton(app, app.t('imports.directory.apply', { count: 2 })).click();
+  await expect(getButton(app, app.t('imports.overwrite.confirm'))).toBeVisible();
 });
 
 scene('import-waste-preview', async ({ app, data }) => {
@@ -85,6 +85,6 @@ scene('import-waste-mapping', async ({ app, data }) => {
 
 scene('import-finished', async ({ app, data }) => {
   await previewCalendar(app, data);
-  await getButton(app, app.t('curation.import.waste.apply', { count: 7 })).click();
-  await expect(app.getByText(app.t('curation.import.finished.title'))).toBeVisible();
+  await getButton(app, app.t('imports.waste.apply', { count: 7 })).click();
+  await expect(app.getByText(app.t('imports.finished.title'))).toBeVisible();
 });

@@ -10,6 +10,11 @@ interface ImportFile {
   buffer: Buffer;
 }
 
+const sectionTitleKeys = {
+  directory: 'directoryEditor.directory.title',
+  waste: 'wasteEditor.title',
+} as const;
+
 /** `YYYY-MM-DD` in the municipality, `dayCount` days from today. */
 export function getFutureDate(dayCount: number): string {
   return addDays(municipalTimeZone.toWallClock(new Date()).date, dayCount);
@@ -55,7 +60,7 @@ export async function openCuration(
 ): Promise<void> {
   await openManage(app, data, 'maintainer');
   // Playwright removes soft hyphens from accessible names, but not from a pattern.
-  const title = app.t(`curation.${section}.title`).replaceAll('\u00AD', '');
+  const title = app.t(sectionTitleKeys[section]).replaceAll('\u00AD', '');
   await app.getByRole('button', new RegExp(`^${title}`)).click();
 }
 
@@ -65,17 +70,17 @@ export async function openImport(
   section: 'directory' | 'waste',
 ): Promise<void> {
   await openCuration(app, data, section);
-  await getButton(app, app.t('curation.import.open')).click();
+  await getButton(app, app.t('imports.open')).click();
 }
 
 export async function pickImportFile(app: App, file: ImportFile): Promise<void> {
   const fileChooser = app.page.waitForEvent('filechooser');
-  await getButton(app, app.t('curation.import.pick')).click();
+  await getButton(app, app.t('imports.pick')).click();
   await (await fileChooser).setFiles(file);
 }
 
 export async function chooseCategory(app: App, title: string | RegExp): Promise<void> {
-  await app.getByRole('button', `${app.t('curation.fields.category')}:`).click();
+  await app.getByRole('button', `${app.t('directoryEditor.fields.category')}:`).click();
   await app.getByRole('radio', title).click();
 }
 

@@ -57,7 +57,7 @@ export function createEntrySchema(
   const fields = zDirectoryEntryInput.shape;
   const closedPeriod = zClosedPeriod.refine(({ from, to }) => to >= from, {
     path: ['to'],
-    error: t('curation.entry.endsBeforeStart'),
+    error: t('directoryEditor.entry.endsBeforeStart'),
   });
 
   return z.object({
@@ -74,7 +74,7 @@ export function createEntrySchema(
       .transform(location => location ?? undefined),
     openingHours: fields.openingHours
       .unwrap()
-      .refine(slots => !hasOverlappingSlots(slots), t('curation.hours.overlap')),
+      .refine(slots => !hasOverlappingSlots(slots), t('directoryEditor.hours.overlap')),
     openingHoursText: text.pipe(fields.openingHoursText.unwrap()),
     closedPeriods: z.array(closedPeriod).pipe(fields.closedPeriods.unwrap()),
     event: createEventSchema(t, timeZone),

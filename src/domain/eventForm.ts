@@ -57,12 +57,12 @@ function listIssues(
   const checks: [hasIssue: boolean, field: keyof EventFormValues, message: string][] = [
     [start === '', 'start', t('common.form.required')],
     [!allDay && startTime === '', 'startTime', t('common.form.required')],
-    [end !== '' && end < start, 'end', t('curation.entry.endsBeforeStart')],
+    [end !== '' && end < start, 'end', t('directoryEditor.entry.endsBeforeStart')],
     [!allDay && end !== '' && endTime === '', 'endTime', t('common.form.required')],
     [
       !allDay && endsOnStartDate && endTime !== '' && endTime < startTime,
       'endTime',
-      t('curation.entry.endsBeforeStart'),
+      t('directoryEditor.entry.endsBeforeStart'),
     ],
   ];
   return checks.filter(([hasIssue]) => hasIssue).map(([, field, message]) => [field, message]);

@@ -2,10 +2,10 @@ import type { FeatureRoutes } from '../types';
 import { authRoutes } from './auth';
 import { boardRoutes } from './board';
 import { browserRoutes } from './browser';
-import { curationRoutes } from './curation';
 import { composeRoutes } from './compose';
 import { directoryRoutes } from './directory';
 import { manageRoutes } from './manage';
+import { managePortalRoutes } from './managePortal';
 import { newsRoutes } from './news';
 import { notificationRoutes } from './notifications';
 import { profileRoutes } from './profile';
@@ -16,7 +16,7 @@ export const features: FeatureRoutes[] = [
   composeRoutes,
   directoryRoutes,
   manageRoutes,
-  curationRoutes,
+  managePortalRoutes,
   profileRoutes,
   notificationRoutes,
   authRoutes,

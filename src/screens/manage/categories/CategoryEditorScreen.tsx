@@ -18,7 +18,7 @@ import {
   zCategoryIcon,
   zCategoryInput,
 } from '../../../services/api/generated/zod.gen';
-import { useFinishEditing } from '../curation/useFinishEditing';
+import { useFinishEditing } from '../portal/useFinishEditing';
 import { DeleteCategorySheet } from './DeleteCategorySheet';
 import { IconGrid } from './IconGrid';
 
@@ -32,7 +32,7 @@ const categorySchema = z.object({
 export function CategoryEditorScreen({ route }: ScreenProps<'CategoryEditor'>): ReactElement {
   const { category } = route.params;
   const { t } = useTranslation();
-  const { curation } = useContainer();
+  const { portalEditing } = useContainer();
   const finishEditing = useFinishEditing();
   const [isDeleting, setIsDeleting] = useState(false);
 
@@ -45,21 +45,21 @@ export function CategoryEditorScreen({ route }: ScreenProps<'CategoryEditor'>): 
   const icon = useController({ control, name: 'icon' }).field;
   const color = useController({ control, name: 'color' }).field;
   const { submit, isSubmitting, error } = useSubmit(form, async input => {
-    await curation.saveCategory(category?.id, input);
-    finishEditing(t('curation.categories.saved'));
+    await portalEditing.saveCategory(category?.id, input);
+    finishEditing(t('directoryEditor.categories.saved'));
   });
 
   return (
     <FormScreen
       testID="category-editor"
-      title={t(category ? 'curation.categories.edit' : 'curation.categories.new')}
+      title={t(category ? 'directoryEditor.categories.edit' : 'directoryEditor.categories.new')}
       leading="close"
       actions={
         category && (
           <IconButton
             icon="trash-can-outline"
             color="red"
-            label={t('curation.categories.delete')}
+            label={t('directoryEditor.categories.delete')}
             onPress={() => setIsDeleting(true)}
           />
         )
@@ -74,15 +74,15 @@ export function CategoryEditorScreen({ route }: ScreenProps<'CategoryEditor'>): 
       <TextField
         control={control}
         name="title"
-        label={t('curation.fields.name')}
+        label={t('directoryEditor.fields.name')}
         labelVariant="section"
         maxLength={zTitle.maxLength}
       />
       <IconGrid
-        label={t('curation.categories.color')}
+        label={t('directoryEditor.categories.color')}
         options={zCategoryColor.options.map(tone => ({
           value: tone,
-          label: t(`curation.colors.${tone}`),
+          label: t(`directoryEditor.colors.${tone}`),
           icon: icon.value,
           tone,
         }))}
@@ -90,10 +90,10 @@ export function CategoryEditorScreen({ route }: ScreenProps<'CategoryEditor'>): 
         onChange={color.onChange}
       />
       <IconGrid
-        label={t('curation.categories.icon')}
+        label={t('directoryEditor.categories.icon')}
         options={zCategoryIcon.options.map(name => ({
           value: name,
-          label: t(`curation.icons.${name}`),
+          label: t(`directoryEditor.icons.${name}`),
           icon: name,
           tone: name === icon.value ? color.value : 'slate',
         }))}
@@ -104,7 +104,7 @@ export function CategoryEditorScreen({ route }: ScreenProps<'CategoryEditor'>): 
       {category && isDeleting && (
         <DeleteCategorySheet
           category={category}
-          onDeleted={() => finishEditing(t('curation.categories.deleted'))}
+          onDeleted={() => finishEditing(t('directoryEditor.categories.deleted'))}
           onClose={() => setIsDeleting(false)}
         />
       )}

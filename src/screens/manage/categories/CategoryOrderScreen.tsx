@@ -13,13 +13,13 @@ import { moveId, sortCategories } from '../../../domain/categoryOrder';
 import { useAction } from '../../../hooks/useAction';
 import { useContainer } from '../../../hooks/useContainer';
 import { useTheme } from '../../../theme';
-import { useFinishEditing } from '../curation/useFinishEditing';
-import { useFullDirectory } from '../curation/useFullDirectory';
+import { useFinishEditing } from '../portal/useFinishEditing';
+import { useFullDirectory } from '../portal/useFullDirectory';
 
 export function CategoryOrderScreen(): ReactElement {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
-  const { curation } = useContainer();
+  const { portalEditing } = useContainer();
   const { categories } = useFullDirectory();
   const finishEditing = useFinishEditing();
   const [editedIds, setEditedIds] = useState<string[]>([]);
@@ -28,19 +28,19 @@ export function CategoryOrderScreen(): ReactElement {
   const ids = sortedCategories.map(category => category.id);
   const isDirty = ids.some((id, index) => id !== categories[index]?.id);
   const { run: save, isRunning } = useAction(async () => {
-    await curation.setCategoryOrder(ids);
-    finishEditing(t('curation.categories.orderSaved'));
+    await portalEditing.setCategoryOrder(ids);
+    finishEditing(t('directoryEditor.categories.orderSaved'));
   });
 
   return (
     <FormScreen
       testID="category-order"
-      title={t('curation.categories.orderTitle')}
+      title={t('directoryEditor.categories.orderTitle')}
       leading="close"
       footer={<Button label={t('common.save')} isBusy={isRunning} onPress={save} />}
     >
       <Text variant="secondary" color="textSecondary">
-        {t('curation.categories.orderHint')}
+        {t('directoryEditor.categories.orderHint')}
       </Text>
       <ListGroup>
         {sortedCategories.map(({ id, title, icon, color }, index) => (
@@ -53,13 +53,13 @@ export function CategoryOrderScreen(): ReactElement {
               <View style={!isLargeText && styles.buttonRow}>
                 <IconButton
                   icon="arrow-up"
-                  label={t('curation.categories.moveUp', { title })}
+                  label={t('directoryEditor.categories.moveUp', { title })}
                   disabled={index === 0}
                   onPress={() => setEditedIds(moveId(ids, id, index - 1))}
                 />
                 <IconButton
                   icon="arrow-down"
-                  label={t('curation.categories.moveDown', { title })}
+                  label={t('directoryEditor.categories.moveDown', { title })}
                   disabled={index === ids.length - 1}
                   onPress={() => setEditedIds(moveId(ids, id, index + 1))}
                 />

@@ -12,8 +12,8 @@ import { countEntries } from '../../../domain/entrySections';
 import { useContainer } from '../../../hooks/useContainer';
 import { useSheetAction } from '../../../hooks/useSheetAction';
 import type { Category } from '../../../services/api/generated';
-import { toCategoryOption } from '../curation/toCategoryOption';
-import { useFullDirectory } from '../curation/useFullDirectory';
+import { toCategoryOption } from '../portal/toCategoryOption';
+import { useFullDirectory } from '../portal/useFullDirectory';
 
 interface DeleteCategorySheetProps {
   category: Category;
@@ -27,11 +27,11 @@ export function DeleteCategorySheet({
   onClose,
 }: DeleteCategorySheetProps): ReactElement {
   const { t } = useTranslation();
-  const { curation } = useContainer();
+  const { portalEditing } = useContainer();
   const { categories, entries } = useFullDirectory();
   const [targetId, setTargetId] = useState<string>();
   const { run, isRunning, error } = useSheetAction(async () => {
-    await curation.deleteCategory(category.id, targetId);
+    await portalEditing.deleteCategory(category.id, targetId);
     onDeleted();
   });
 
@@ -41,24 +41,24 @@ export function DeleteCategorySheet({
 
   function describeConsequence(): string {
     if (!hasEntries) {
-      return t('curation.categories.deleteEmpty');
+      return t('directoryEditor.categories.deleteEmpty');
     }
     return targets.length > 0
-      ? t('curation.categories.deleteWithEntries', { count: entryCount })
-      : t('curation.categories.deleteLast');
+      ? t('directoryEditor.categories.deleteWithEntries', { count: entryCount })
+      : t('directoryEditor.categories.deleteLast');
   }
 
   return (
     <Sheet
       isOpen
-      title={t('curation.deleteQuestion', { name: category.title })}
+      title={t('directoryEditor.deleteQuestion', { name: category.title })}
       onClose={onClose}
       footer={
         <>
           {error && <FieldError message={error} />}
           <Button
             variant="danger"
-            label={t(hasEntries ? 'curation.categories.moveAndDelete' : 'common.delete')}
+            label={t(hasEntries ? 'directoryEditor.categories.moveAndDelete' : 'common.delete')}
             disabled={hasEntries && targetId === undefined}
             isBusy={isRunning}
             onPress={run}
@@ -68,10 +68,12 @@ export function DeleteCategorySheet({
       }
     >
       <Text color="textSecondary">{describeConsequence()}</Text>
-      {isWasteCategory(category) && <Notice message={t('curation.categories.deleteWaste')} />}
+      {isWasteCategory(category) && (
+        <Notice message={t('directoryEditor.categories.deleteWaste')} />
+      )}
       {hasEntries && targets.length > 0 && (
         <RadioGroup
-          label={t('curation.categories.moveTo')}
+          label={t('directoryEditor.categories.moveTo')}
           options={targets.map(toCategoryOption)}
           value={targetId}
           onChange={setTargetId}

@@ -12,7 +12,7 @@ import { ScreenContent } from '../../../components/ScreenContent';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { countEntries } from '../../../domain/entrySections';
 import type { ScreenProps } from '../../../navigation/types';
-import { useFullDirectory } from '../curation/useFullDirectory';
+import { useFullDirectory } from '../portal/useFullDirectory';
 import { StaleDataNotice } from '../StaleDataNotice';
 
 export function ManagedCategoriesScreen({
@@ -24,14 +24,14 @@ export function ManagedCategoriesScreen({
   return (
     <Screen testID="managed-categories">
       <ScreenHeader
-        title={t('curation.categories.title')}
+        title={t('directoryEditor.categories.title')}
         actions={
           categories.length > 1 && (
             <IconButton
               showsLabel
               icon="swap-vertical"
               color="link"
-              label={t('curation.categories.reorder')}
+              label={t('directoryEditor.categories.reorder')}
               onPress={() => navigation.navigate('CategoryOrder')}
             />
           )
@@ -43,8 +43,8 @@ export function ManagedCategoriesScreen({
           <EmptyState
             icon="shape-outline"
             tone="teal"
-            title={t('curation.categories.empty.title')}
-            message={t('curation.categories.empty.message')}
+            title={t('directoryEditor.categories.empty.title')}
+            message={t('directoryEditor.categories.empty.message')}
           />
         ) : (
           <ListGroup>
@@ -54,7 +54,9 @@ export function ManagedCategoriesScreen({
                 icon={category.icon}
                 tone={category.color}
                 title={category.title}
-                subtitle={t('curation.entryCount', { count: countEntries(entries, category.id) })}
+                subtitle={t('directoryEditor.entryCount', {
+                  count: countEntries(entries, category.id),
+                })}
                 onPress={() => navigation.navigate('CategoryEditor', { category })}
               />
             ))}
@@ -64,7 +66,7 @@ export function ManagedCategoriesScreen({
       <BottomBar>
         <Button
           icon="plus"
-          label={t('curation.categories.new')}
+          label={t('directoryEditor.categories.new')}
           onPress={() => navigation.navigate('CategoryEditor', {})}
         />
       </BottomBar>

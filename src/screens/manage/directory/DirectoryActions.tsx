@@ -15,14 +15,14 @@ export function DirectoryActions(): ReactElement {
         isCompact
         variant="secondary"
         icon="shape-outline"
-        label={t('curation.categories.title')}
+        label={t('directoryEditor.categories.title')}
         onPress={() => navigation.navigate('ManagedCategories')}
       />
       <Button
         isCompact
         variant="secondary"
         icon="file-upload-outline"
-        label={t('curation.import.open')}
+        label={t('imports.open')}
         onPress={() => navigation.navigate('DirectoryImport')}
       />
     </ButtonRow>

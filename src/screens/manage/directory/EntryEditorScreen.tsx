@@ -16,7 +16,7 @@ import { useSheetAction } from '../../../hooks/useSheetAction';
 import { useTime } from '../../../hooks/useTime';
 import type { ScreenProps } from '../../../navigation/types';
 import { zDirectoryEntryInput } from '../../../services/api/generated/zod.gen';
-import { useFinishEditing } from '../curation/useFinishEditing';
+import { useFinishEditing } from '../portal/useFinishEditing';
 import { CategoryField } from './fields/CategoryField';
 import { ClosedPeriodFields } from './fields/ClosedPeriodFields';
 import { ContactFields } from './fields/ContactFields';
@@ -30,7 +30,7 @@ export function EntryEditorScreen({ route }: ScreenProps<'EntryEditor'>): ReactE
   const { entry, categoryId } = route.params;
   const { t } = useTranslation();
   const { timeZone } = useTime();
-  const { curation } = useContainer();
+  const { portalEditing } = useContainer();
   const finishEditing = useFinishEditing();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
@@ -40,25 +40,25 @@ export function EntryEditorScreen({ route }: ScreenProps<'EntryEditor'>): ReactE
   );
   const { control, formState } = form;
   const { submit, isSubmitting, error } = useSubmit(form, async input => {
-    await curation.saveEntry(entry?.id, input);
-    finishEditing(t('curation.entry.saved'));
+    await portalEditing.saveEntry(entry?.id, input);
+    finishEditing(t('directoryEditor.entry.saved'));
   });
   const deletion = useSheetAction(async (id: string) => {
-    await curation.deleteEntry(id);
-    finishEditing(t('curation.entry.deleted'));
+    await portalEditing.deleteEntry(id);
+    finishEditing(t('directoryEditor.entry.deleted'));
   });
 
   return (
     <FormScreen
       testID="entry-editor"
-      title={t(entry ? 'curation.entry.edit' : 'curation.entry.new')}
+      title={t(entry ? 'directoryEditor.entry.edit' : 'directoryEditor.entry.new')}
       leading="close"
       actions={
         entry && (
           <IconButton
             icon="trash-can-outline"
             color="red"
-            label={t('curation.entry.delete')}
+            label={t('directoryEditor.entry.delete')}
             onPress={() => setIsConfirmingDeletion(true)}
           />
         )
@@ -70,12 +70,12 @@ export function EntryEditorScreen({ route }: ScreenProps<'EntryEditor'>): ReactE
         </>
       }
     >
-      <TextField control={control} name="name" label={t('curation.fields.name')} />
+      <TextField control={control} name="name" label={t('directoryEditor.fields.name')} />
       <CategoryField control={control} />
       <TextField
         control={control}
         name="description"
-        label={t('curation.fields.description')}
+        label={t('directoryEditor.fields.description')}
         maxLength={fields.description.unwrap().maxLength}
         minLineCount={3}
       />
@@ -83,8 +83,8 @@ export function EntryEditorScreen({ route }: ScreenProps<'EntryEditor'>): ReactE
       <TextField
         control={control}
         name="openingHoursText"
-        label={t('curation.hours.note')}
-        placeholder={t('curation.hours.notePlaceholder')}
+        label={t('directoryEditor.hours.note')}
+        placeholder={t('directoryEditor.hours.notePlaceholder')}
       />
       <ClosedPeriodFields control={control} />
       <ContactFields control={control} />
@@ -95,8 +95,8 @@ export function EntryEditorScreen({ route }: ScreenProps<'EntryEditor'>): ReactE
         <ConfirmSheet
           isDestructive
           isOpen={isConfirmingDeletion}
-          title={t('curation.deleteQuestion', { name: entry.name })}
-          message={t('curation.entry.deleteMessage')}
+          title={t('directoryEditor.deleteQuestion', { name: entry.name })}
+          message={t('directoryEditor.entry.deleteMessage')}
           confirmLabel={t('common.delete')}
           isBusy={deletion.isRunning}
           error={deletion.error}

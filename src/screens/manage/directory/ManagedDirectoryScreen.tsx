@@ -14,9 +14,9 @@ import { useContainer } from '../../../hooks/useContainer';
 import { useSyncEffect } from '../../../hooks/useSyncEffect';
 import type { ScreenProps } from '../../../navigation/types';
 import { spacing } from '../../../theme';
-import { GroupedList } from '../curation/GroupedList';
-import { toCategoryOption } from '../curation/toCategoryOption';
-import { useFullDirectory } from '../curation/useFullDirectory';
+import { GroupedList } from '../portal/GroupedList';
+import { toCategoryOption } from '../portal/toCategoryOption';
+import { useFullDirectory } from '../portal/useFullDirectory';
 import { DirectoryActions } from './DirectoryActions';
 import { ManagedEntryRow } from './ManagedEntryRow';
 import { useMatchingEntries } from './useMatchingEntries';
@@ -25,7 +25,7 @@ export function ManagedDirectoryScreen({
   navigation,
 }: ScreenProps<'ManagedDirectory'>): ReactElement {
   const { t } = useTranslation();
-  const { refresh } = useContainer().curation.fullDirectory;
+  const { refresh } = useContainer().portalEditing.fullDirectory;
   const { categories, entries, ...status } = useFullDirectory();
   const [search, setSearch] = useState('');
   const [selectedId, setSelectedId] = useState<string>();
@@ -46,21 +46,21 @@ export function ManagedDirectoryScreen({
 
   return (
     <Screen testID="managed-directory">
-      <ScreenHeader title={t('curation.directory.title')} />
+      <ScreenHeader title={t('directoryEditor.directory.title')} />
       {isLoaded && (
         <View style={styles.filters}>
           <View style={styles.search}>
             <SearchField
               variant="inline"
-              label={t('curation.directory.search')}
+              label={t('directoryEditor.directory.search')}
               value={search}
               onChangeText={setSearch}
             />
           </View>
           <ChipRow
-            label={t('curation.categories.title')}
+            label={t('directoryEditor.categories.title')}
             options={[
-              { value: undefined, label: t('curation.all') },
+              { value: undefined, label: t('directoryEditor.all') },
               ...categories.map(toCategoryOption),
             ]}
             value={category?.id}
@@ -86,15 +86,15 @@ export function ManagedDirectoryScreen({
             <EmptyState
               icon="view-grid-outline"
               tone="teal"
-              title={t('curation.directory.empty.title')}
-              message={t('curation.directory.empty.message')}
+              title={t('directoryEditor.directory.empty.title')}
+              message={t('directoryEditor.directory.empty.message')}
             />
           ) : (
             <EmptyState
               icon="magnify"
               tone="slate"
-              title={t('curation.directory.noResults.title')}
-              message={t('curation.directory.noResults.message')}
+              title={t('directoryEditor.directory.noResults.title')}
+              message={t('directoryEditor.directory.noResults.message')}
             />
           )
         }
@@ -103,7 +103,7 @@ export function ManagedDirectoryScreen({
         <BottomBar>
           <Button
             icon="plus"
-            label={t('curation.entry.new')}
+            label={t('directoryEditor.entry.new')}
             onPress={() => navigation.navigate('EntryEditor', { categoryId: category?.id })}
           />
         </BottomBar>

@@ -30,7 +30,7 @@ export function ManagedEntryRow({ entry, category, onPress }: ManagedEntryRowPro
       detail={
         event &&
         hasEnded(event, now, timeZone) && (
-          <Badge icon="eye-off-outline" label={t('curation.directory.pastEvent')} />
+          <Badge icon="eye-off-outline" label={t('directoryEditor.directory.pastEvent')} />
         )
       }
       onPress={onPress}

@@ -49,8 +49,8 @@ export function ManageMenu({ summary }: { summary: ManageSummary | undefined }):
           <ListRow
             icon="view-grid-outline"
             tone="teal"
-            title={t('curation.directory.title')}
-            subtitle={summary && t('curation.entryCount', { count: summary.entryCount })}
+            title={t('directoryEditor.directory.title')}
+            subtitle={summary && t('directoryEditor.entryCount', { count: summary.entryCount })}
             onPress={() => navigation.navigate('ManagedDirectory')}
           />
         )}
@@ -58,11 +58,11 @@ export function ManageMenu({ summary }: { summary: ManageSummary | undefined }):
           <ListRow
             icon="trash-can-outline"
             tone="green"
-            title={t('curation.waste.title')}
+            title={t('wasteEditor.title')}
             subtitle={
               lastWasteDate
-                ? t('curation.home.datesUntil', { date: formatDate(lastWasteDate, 'longDate') })
-                : summary && t('curation.home.noDates')
+                ? t('wasteEditor.home.datesUntil', { date: formatDate(lastWasteDate, 'longDate') })
+                : summary && t('wasteEditor.home.noDates')
             }
             onPress={() => navigation.navigate('ManagedWaste')}
           />

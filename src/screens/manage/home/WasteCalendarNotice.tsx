@@ -22,13 +22,13 @@ export function WasteCalendarNotice({ lastDate }: { lastDate: string }): ReactEl
     <Notice
       tone={tone}
       icon="calendar-alert"
-      title={t(`curation.home.${status}`)}
-      message={t('curation.home.lastDate', { date: formatDate(lastDate, 'dayAndMonth') })}
+      title={t(`wasteEditor.home.${status}`)}
+      message={t('wasteEditor.home.lastDate', { date: formatDate(lastDate, 'dayAndMonth') })}
     >
       <TextButton
         icon="plus"
         color={tone}
-        label={t('curation.home.addDates')}
+        label={t('wasteEditor.home.addDates')}
         onPress={() => navigation.navigate('ManagedWaste')}
       />
     </Notice>

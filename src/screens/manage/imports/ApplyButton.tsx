@@ -28,7 +28,7 @@ export function ApplyButton({
   const [isConfirming, setIsConfirming] = useState(false);
 
   if (!preview) {
-    return <Button isBusy label={t('curation.import.checking')} onPress={() => undefined} />;
+    return <Button isBusy label={t('imports.checking')} onPress={() => undefined} />;
   }
   const count = countChanges(preview);
   const overwriteCount = countOverwrites(preview);
@@ -40,18 +40,14 @@ export function ApplyButton({
 
   return (
     <>
-      {error && <FieldError message={`${error} ${t('curation.import.retryIsSafe')}`} />}
+      {error && <FieldError message={`${error} ${t('imports.retryIsSafe')}`} />}
       {isApplying && (
         <Text variant="caption" color="textMuted" align="center">
-          {t('curation.import.applying')}
+          {t('imports.applying')}
         </Text>
       )}
       <Button
-        label={
-          count > 0
-            ? t(`curation.import.${kind}.apply`, { count })
-            : t('curation.import.nothingToApply')
-        }
+        label={count > 0 ? t(`imports.${kind}.apply`, { count }) : t('imports.nothingToApply')}
         disabled={count === 0}
         isBusy={isApplying}
         onPress={overwriteCount > 0 ? () => setIsConfirming(true) : onApply}
@@ -59,9 +55,9 @@ export function ApplyButton({
       <ConfirmSheet
         isDestructive
         isOpen={isConfirming}
-        title={t('curation.import.overwrite.question', { count: overwriteCount })}
-        message={t('curation.import.overwrite.consequence')}
-        confirmLabel={t('curation.import.overwrite.confirm')}
+        title={t('imports.overwrite.question', { count: overwriteCount })}
+        message={t('imports.overwrite.consequence')}
+        confirmLabel={t('imports.overwrite.confirm')}
         onConfirm={confirmOverwrite}
         onClose={() => setIsConfirming(false)}
       />

@@ -28,7 +28,7 @@ export function CappedListGroup<Item>({
       {hiddenCount > 0 && (
         <TextButton
           icon="chevron-down"
-          label={t('curation.import.showMore', { count: hiddenCount })}
+          label={t('imports.showMore', { count: hiddenCount })}
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}

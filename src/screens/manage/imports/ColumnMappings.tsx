@@ -26,7 +26,7 @@ export function ColumnMappings({ columns, mappings, onChange }: ColumnMappingsPr
   const getField = (column: ImportColumn): EntryField =>
     mappings.find(({ index }) => index === column.index)?.field ?? column.field;
   const getTitle = ({ header, index }: ImportColumn): string =>
-    header || t('curation.import.directory.unnamedColumn', { number: index + 1 });
+    header || t('imports.directory.unnamedColumn', { number: index + 1 });
 
   function mapColumn({ index }: ImportColumn, field: EntryField): void {
     onChange([...mappings.filter(mapping => mapping.index !== index), { index, field }]);
@@ -34,9 +34,9 @@ export function ColumnMappings({ columns, mappings, onChange }: ColumnMappingsPr
 
   return (
     <>
-      <SectionTitle title={t('curation.import.directory.columns')} />
+      <SectionTitle title={t('imports.directory.columns')} />
       <Text variant="secondary" color="textSecondary">
-        {t('curation.import.directory.columnsHint')}
+        {t('imports.directory.columnsHint')}
       </Text>
       <CappedListGroup
         items={columns}
@@ -48,7 +48,7 @@ export function ColumnMappings({ columns, mappings, onChange }: ColumnMappingsPr
               <Badge
                 icon={getField(column) === 'ignore' ? 'cancel' : 'arrow-right'}
                 tone={getField(column) === 'ignore' ? 'slate' : 'teal'}
-                label={t(`curation.fields.${getField(column)}`)}
+                label={t(`directoryEditor.fields.${getField(column)}`)}
               />
             }
             onPress={() => setEditedColumn(column)}
@@ -59,10 +59,10 @@ export function ColumnMappings({ columns, mappings, onChange }: ColumnMappingsPr
         <ChoiceSheet
           isOpen
           title={getTitle(editedColumn)}
-          message={t('curation.import.directory.columnQuestion')}
+          message={t('imports.directory.columnQuestion')}
           options={zEntryField.options.map(value => ({
             value,
-            label: t(`curation.fields.${value}`),
+            label: t(`directoryEditor.fields.${value}`),
           }))}
           value={getField(editedColumn)}
           onChange={field => mapColumn(editedColumn, field)}

@@ -4,15 +4,15 @@ import { useStore } from 'zustand';
 
 import { ChoiceInput } from '../../../components/Form/ChoiceInput';
 import { useContainer } from '../../../hooks/useContainer';
-import { toCategoryOption } from '../curation/toCategoryOption';
-import { useFullDirectory } from '../curation/useFullDirectory';
+import { toCategoryOption } from '../portal/toCategoryOption';
+import { useFullDirectory } from '../portal/useFullDirectory';
 import { ColumnMappings } from './ColumnMappings';
 import { ImportScreen } from './ImportScreen';
 
 export function DirectoryImportScreen(): ReactElement {
   const { t } = useTranslation();
   const { categories } = useFullDirectory();
-  const [store] = useState(useContainer().curation.createDirectoryImport);
+  const [store] = useState(useContainer().portalEditing.createDirectoryImport);
   const { options, preview, updatePreview } = useStore(store);
 
   return (
@@ -21,10 +21,10 @@ export function DirectoryImportScreen(): ReactElement {
       store={store}
       target={
         <ChoiceInput
-          label={t('curation.fields.category')}
+          label={t('directoryEditor.fields.category')}
           labelVariant="section"
-          hint={t('curation.import.directory.categoryHint')}
-          placeholder={t('curation.categories.choose')}
+          hint={t('imports.directory.categoryHint')}
+          placeholder={t('directoryEditor.categories.choose')}
           options={categories.map(toCategoryOption)}
           value={options.categoryId}
           onChange={categoryId => void updatePreview({ options: { ...options, categoryId } })}

@@ -17,7 +17,7 @@ export function ImportCountTiles({ counts }: { counts: ImportCounts }): ReactEle
   return (
     <View style={styles.grid}>
       {zImportOutcome.options.map(outcome => {
-        const label = t(`curation.import.outcomes.${outcome}`);
+        const label = t(`imports.outcomes.${outcome}`);
         return (
           <View
             key={outcome}

@@ -9,20 +9,18 @@ import { outcomeStyles } from './outcomeStyles';
 
 export function ImportRowView({ row }: { row: ImportRow }): ReactElement {
   const { t } = useTranslation();
-  const outcome = t(`curation.import.outcomes.${row.outcome}`);
+  const outcome = t(`imports.outcomes.${row.outcome}`);
 
   return (
     <ListRow
       {...(row.overwritesManualEdit
         ? { icon: 'alert-outline', tone: 'red' }
         : outcomeStyles[row.outcome])}
-      title={row.label || t('curation.import.unnamedRow')}
-      subtitle={row.row ? t('curation.import.rowOutcome', { outcome, number: row.row }) : outcome}
+      title={row.label || t('imports.unnamedRow')}
+      subtitle={row.row ? t('imports.rowOutcome', { outcome, number: row.row }) : outcome}
       detail={
         <>
-          {row.overwritesManualEdit && (
-            <Badge tone="red" label={t('curation.import.overwrite.badge')} />
-          )}
+          {row.overwritesManualEdit && <Badge tone="red" label={t('imports.overwrite.badge')} />}
           {row.notes.map((note, index) => (
             <Text key={index} variant="secondary" color="textSecondary">
               {note}

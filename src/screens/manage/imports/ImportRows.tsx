@@ -24,14 +24,14 @@ export function ImportRows({ rows }: { rows: ImportRow[] }): ReactElement | null
 
   return (
     <>
-      <SectionTitle title={t('curation.import.rows')} />
+      <SectionTitle title={t('imports.rows')} />
       {outcomes.length > 1 && (
         <ChipRow<ImportRowFilter>
           wraps
-          label={t('curation.import.rows')}
+          label={t('imports.rows')}
           options={[
-            { value: 'all', label: t('curation.all') },
-            ...outcomes.map(value => ({ value, label: t(`curation.import.outcomes.${value}`) })),
+            { value: 'all', label: t('directoryEditor.all') },
+            ...outcomes.map(value => ({ value, label: t(`imports.outcomes.${value}`) })),
           ]}
           value={filter}
           onChange={setSelectedFilter}

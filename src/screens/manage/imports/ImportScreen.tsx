@@ -15,7 +15,7 @@ import { countChanges, type ImportReport } from '../../../domain/imports';
 import { useAction } from '../../../hooks/useAction';
 import { useSheetAction } from '../../../hooks/useSheetAction';
 import { getErrorMessage } from '../../../i18n/getErrorMessage';
-import type { ImportStore } from '../../../stores/curation/createImportStore';
+import type { ImportStore } from '../../../stores/manage/createImportStore';
 import { spacing } from '../../../theme';
 import { ApplyButton } from './ApplyButton';
 import { ImportCountTiles } from './ImportCountTiles';
@@ -49,7 +49,7 @@ export function ImportScreen<Options, Report extends ImportReport>({
   const applying = useSheetAction(state.apply);
   useEffect(() => () => void dispose(), [dispose]);
 
-  const screen = { testID: `${kind}-import`, title: t(`curation.import.${kind}.title`) };
+  const screen = { testID: `${kind}-import`, title: t(`imports.${kind}.title`) };
 
   if (result) {
     return (
@@ -61,8 +61,8 @@ export function ImportScreen<Options, Report extends ImportReport>({
         <EmptyState
           icon="check"
           tone="green"
-          title={t('curation.import.finished.title')}
-          message={t('curation.import.finished.message')}
+          title={t('imports.finished.title')}
+          message={t('imports.finished.message')}
         />
         <ImportCountTiles counts={result.counts} />
       </FormScreen>
@@ -73,17 +73,15 @@ export function ImportScreen<Options, Report extends ImportReport>({
       <FormScreen
         key="introduction"
         {...screen}
-        footer={
-          <Button icon="file-upload-outline" label={t('curation.import.pick')} onPress={pickFile} />
-        }
+        footer={<Button icon="file-upload-outline" label={t('imports.pick')} onPress={pickFile} />}
       >
         <EmptyState
           icon={kind === 'waste' ? 'calendar-import' : 'file-table-outline'}
           tone={kind === 'waste' ? 'green' : 'teal'}
-          title={t(`curation.import.${kind}.introTitle`)}
-          message={t(`curation.import.${kind}.introMessage`)}
+          title={t(`imports.${kind}.introTitle`)}
+          message={t(`imports.${kind}.introMessage`)}
         />
-        <Notice tone="slate" icon="shield-check-outline" message={t('curation.import.safety')} />
+        <Notice tone="slate" icon="shield-check-outline" message={t('imports.safety')} />
       </FormScreen>
     );
   }

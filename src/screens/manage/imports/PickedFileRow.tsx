@@ -24,13 +24,9 @@ export function PickedFileRow({ file, encoding, onReplace }: PickedFileRowProps)
     <ListGroup>
       <ListRow
         title={file.fileName}
-        subtitle={encoding === 'utf-8' ? size : `${size} · ${t('curation.import.windowsText')}`}
+        subtitle={encoding === 'utf-8' ? size : `${size} · ${t('imports.windowsText')}`}
         control={
-          <TextButton
-            label={t('curation.import.replace')}
-            onPress={onReplace}
-            style={styles.button}
-          />
+          <TextButton label={t('imports.replace')} onPress={onReplace} style={styles.button} />
         }
       />
     </ListGroup>

@@ -10,14 +10,14 @@ import { isEncodingError } from './isEncodingError';
 export function PreviewFailure({ error }: { error: ApiError }): ReactElement {
   const { t } = useTranslation();
   const isEncoding = isEncodingError(error);
-  const message = isEncoding ? t('curation.import.encoding.message') : getErrorMessage(t, error);
+  const message = isEncoding ? t('imports.encoding.message') : getErrorMessage(t, error);
   useAnnouncement(message);
 
   return (
     <EmptyState
       icon={isEncoding ? 'format-letter-case' : 'file-alert-outline'}
       tone={isEncoding ? 'amber' : 'red'}
-      title={t(isEncoding ? 'curation.import.encoding.title' : 'curation.import.previewFailed')}
+      title={t(isEncoding ? 'imports.encoding.title' : 'imports.previewFailed')}
       message={message}
     />
   );

@@ -12,15 +12,15 @@ export function PreviewOverview({ preview }: { preview: ImportReport }): ReactEl
 
   return (
     <>
-      <SectionTitle title={t('curation.import.preview')} />
+      <SectionTitle title={t('imports.preview')} />
       <ImportCountTiles counts={preview.counts} />
       {overwriteCount > 0 && (
         <Notice
           isAlert
           tone="red"
           icon="alert-outline"
-          title={t('curation.import.overwrite.title', { count: overwriteCount })}
-          message={t('curation.import.overwrite.message')}
+          title={t('imports.overwrite.title', { count: overwriteCount })}
+          message={t('imports.overwrite.message')}
         />
       )}
     </>

@@ -19,7 +19,7 @@ export function RecoveryButton({ error, onRetry, onPick }: RecoveryButtonProps):
   if (isEncodingError(error)) {
     return (
       <Button
-        label={t('curation.import.readAsWindowsText')}
+        label={t('imports.readAsWindowsText')}
         onPress={() => onRetry({ encoding: 'windows-1252' })}
       />
     );
@@ -27,6 +27,6 @@ export function RecoveryButton({ error, onRetry, onPick }: RecoveryButtonProps):
   return isTemporary(error) ? (
     <Button icon="refresh" label={t('common.tryAgain')} onPress={() => onRetry()} />
   ) : (
-    <Button icon="file-upload-outline" label={t('curation.import.pickAnother')} onPress={onPick} />
+    <Button icon="file-upload-outline" label={t('imports.pickAnother')} onPress={onPick} />
   );
 }

@@ -46,9 +46,9 @@ export function SummaryMappings({
 
   return (
     <>
-      <SectionTitle title={t('curation.import.waste.summaries')} />
+      <SectionTitle title={t('imports.waste.summaries')} />
       <Text variant="secondary" color="textSecondary">
-        {t('curation.import.waste.summariesHint')}
+        {t('imports.waste.summariesHint')}
       </Text>
       <CappedListGroup
         items={groupSummaries(summaries)}
@@ -59,12 +59,12 @@ export function SummaryMappings({
       {editedGroup && (
         <Sheet
           isOpen
-          title={t('curation.import.waste.typeQuestion')}
+          title={t('imports.waste.typeQuestion')}
           onClose={closeSheet}
           footer={<Button label={t('common.done')} onPress={closeSheet} />}
         >
           <Text color="textSecondary">
-            {t('curation.import.waste.typeHint', { text: editedGroup.title })}
+            {t('imports.waste.typeHint', { text: editedGroup.title })}
           </Text>
           <ListGroup>
             {zWasteType.options.map(type => (

@@ -22,9 +22,9 @@ export function SummaryRow({ group, types, onPress }: SummaryRowProps): ReactEle
   const { title, texts, dates } = group;
   const [firstDate] = dates;
   const details = [
-    texts.length > 1 && t('curation.import.waste.similarCount', { count: texts.length - 1 }),
+    texts.length > 1 && t('imports.waste.similarCount', { count: texts.length - 1 }),
     firstDate &&
-      t('curation.import.waste.dateCount', {
+      t('imports.waste.dateCount', {
         count: dates.length,
         date: formatDate(firstDate, 'dayWithYear'),
       }),
@@ -32,11 +32,11 @@ export function SummaryRow({ group, types, onPress }: SummaryRowProps): ReactEle
 
   return (
     <ListRow
-      title={title || t('curation.import.unnamedRow')}
+      title={title || t('imports.unnamedRow')}
       subtitle={details.filter(Boolean).join(' · ')}
       detail={
         <View style={styles.badges}>
-          {types.length === 0 && <Badge icon="cancel" label={t('curation.fields.ignore')} />}
+          {types.length === 0 && <Badge icon="cancel" label={t('directoryEditor.fields.ignore')} />}
           {types.map(type => (
             <Badge key={type} {...wasteStyles[type]} label={t(`waste.types.${type}`)} />
           ))}

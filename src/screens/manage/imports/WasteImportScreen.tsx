@@ -15,9 +15,9 @@ import { SummaryMappings } from './SummaryMappings';
 
 export function WasteImportScreen({ route }: ScreenProps<'WasteImport'>): ReactElement {
   const { t } = useTranslation();
-  const { curation } = useContainer();
+  const { portalEditing } = useContainer();
   const villages = useMunicipality()?.villages ?? [];
-  const [store] = useState(() => curation.createWasteImport(route.params.villageId));
+  const [store] = useState(() => portalEditing.createWasteImport(route.params.villageId));
   const { options, preview, updatePreview } = useStore(store);
 
   function selectVillage(id: string, isSelected: boolean): void {
@@ -31,9 +31,9 @@ export function WasteImportScreen({ route }: ScreenProps<'WasteImport'>): ReactE
       store={store}
       target={
         <Field
-          label={t('curation.import.waste.villages')}
+          label={t('imports.waste.villages')}
           labelVariant="section"
-          error={options.villageIds.length === 0 ? t('curation.import.waste.noVillage') : undefined}
+          error={options.villageIds.length === 0 ? t('imports.waste.noVillage') : undefined}
         >
           <View style={styles.villages}>
             {villages.map(({ id, name }) => {

@@ -31,7 +31,7 @@ interface CollectionSheetProps {
 export function CollectionSheet({ collection, onClose }: CollectionSheetProps): ReactElement {
   const { t } = useTranslation();
   const { now, timeZone, formatDate } = useTime();
-  const { curation, toasts } = useContainer();
+  const { portalEditing, toasts } = useContainer();
   const village = useVillageNames([collection.villageId]);
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const saved = 'id' in collection ? collection : undefined;
@@ -48,12 +48,12 @@ export function CollectionSheet({ collection, onClose }: CollectionSheetProps): 
   });
   const type = useController({ control: form.control, name: 'type' }).field;
   const { submit, isSubmitting, error } = useSubmit(form, async input => {
-    await curation.saveWasteCollection(saved?.id, input);
-    finishEditing(t('curation.waste.saved'));
+    await portalEditing.saveWasteCollection(saved?.id, input);
+    finishEditing(t('wasteEditor.saved'));
   });
   const removal = useSheetAction(async (id: string) => {
-    await curation.deleteWasteCollection(id);
-    finishEditing(t('curation.waste.removed'));
+    await portalEditing.deleteWasteCollection(id);
+    finishEditing(t('wasteEditor.removed'));
   });
 
   if (saved && isConfirmingRemoval) {
@@ -61,13 +61,13 @@ export function CollectionSheet({ collection, onClose }: CollectionSheetProps): 
       <ConfirmSheet
         isOpen
         isDestructive
-        title={t('curation.waste.removeQuestion')}
-        message={t('curation.waste.removeMessage', {
+        title={t('wasteEditor.removeQuestion')}
+        message={t('wasteEditor.removeMessage', {
           type: t(`waste.types.${saved.type}`),
           date: formatDate(saved.date, 'weekdayAndDate'),
           village,
         })}
-        confirmLabel={t('curation.waste.remove')}
+        confirmLabel={t('wasteEditor.remove')}
         isBusy={removal.isRunning}
         error={removal.error}
         onConfirm={() => removal.run(saved.id)}
@@ -78,7 +78,7 @@ export function CollectionSheet({ collection, onClose }: CollectionSheetProps): 
   return (
     <Sheet
       isOpen
-      title={t(saved ? 'curation.waste.editTitle' : 'curation.waste.addTitle', { village })}
+      title={t(saved ? 'wasteEditor.editTitle' : 'wasteEditor.addTitle', { village })}
       onClose={onClose}
       footer={
         <>
@@ -88,7 +88,7 @@ export function CollectionSheet({ collection, onClose }: CollectionSheetProps): 
             <TextButton
               icon="trash-can-outline"
               color="red"
-              label={t('curation.waste.remove')}
+              label={t('wasteEditor.remove')}
               onPress={() => setIsConfirmingRemoval(true)}
             />
           )}
@@ -100,12 +100,12 @@ export function CollectionSheet({ collection, onClose }: CollectionSheetProps): 
         name="date"
         mode="date"
         minimumDate={timeZone.toWallClock(now).date}
-        label={t('curation.waste.date')}
+        label={t('wasteEditor.date')}
       />
-      <Field label={t('curation.waste.type')}>
+      <Field label={t('wasteEditor.type')}>
         <ChipRow
           wraps
-          label={t('curation.waste.type')}
+          label={t('wasteEditor.type')}
           options={zWasteType.options.map(value => ({
             value,
             label: t(`waste.types.${value}`),

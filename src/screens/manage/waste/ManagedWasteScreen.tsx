@@ -19,7 +19,7 @@ import { useSyncEffect } from '../../../hooks/useSyncEffect';
 import { useTime } from '../../../hooks/useTime';
 import type { ScreenProps } from '../../../navigation/types';
 import { spacing } from '../../../theme';
-import { GroupedList } from '../curation/GroupedList';
+import { GroupedList } from '../portal/GroupedList';
 import { CollectionSheet, type EditedCollection } from './CollectionSheet';
 
 export function ManagedWasteScreen({ navigation }: ScreenProps<'ManagedWaste'>): ReactElement {
@@ -37,11 +37,11 @@ export function ManagedWasteScreen({ navigation }: ScreenProps<'ManagedWaste'>):
 
   return (
     <Screen testID="managed-waste">
-      <ScreenHeader title={t('curation.waste.title')} />
+      <ScreenHeader title={t('wasteEditor.title')} />
       {villages.length > 1 && (
         <View style={styles.villages}>
           <ChipRow
-            label={t('curation.waste.villages')}
+            label={t('wasteEditor.villages')}
             options={villages.map(({ id, name }) => ({ value: id, label: name }))}
             value={villageId}
             onChange={setSelectedId}
@@ -68,8 +68,8 @@ export function ManagedWasteScreen({ navigation }: ScreenProps<'ManagedWaste'>):
           <EmptyState
             icon="calendar-blank-outline"
             tone="green"
-            title={t('curation.waste.empty.title')}
-            message={t('curation.waste.empty.message')}
+            title={t('wasteEditor.empty.title')}
+            message={t('wasteEditor.empty.message')}
           />
         }
       />
@@ -78,12 +78,12 @@ export function ManagedWasteScreen({ navigation }: ScreenProps<'ManagedWaste'>):
           <ButtonRow>
             <Button
               variant="secondary"
-              label={t('curation.import.open')}
+              label={t('imports.open')}
               onPress={() => navigation.navigate('WasteImport', { villageId })}
             />
             <Button
               icon="plus"
-              label={t('curation.waste.add')}
+              label={t('wasteEditor.add')}
               onPress={() => setEditedCollection({ villageId })}
             />
           </ButtonRow>

@@ -3,8 +3,8 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceInput } from '../../../../components/Form/ChoiceInput';
-import { toCategoryOption } from '../../curation/toCategoryOption';
-import { useFullDirectory } from '../../curation/useFullDirectory';
+import { toCategoryOption } from '../../portal/toCategoryOption';
+import { useFullDirectory } from '../../portal/useFullDirectory';
 import type { EntryFieldProps } from './EntryFieldProps';
 
 export function CategoryField({ control }: EntryFieldProps): ReactElement {
@@ -18,8 +18,8 @@ export function CategoryField({ control }: EntryFieldProps): ReactElement {
   return (
     <ChoiceInput
       ref={ref}
-      label={t('curation.fields.category')}
-      placeholder={t('curation.categories.choose')}
+      label={t('directoryEditor.fields.category')}
+      placeholder={t('directoryEditor.categories.choose')}
       options={categories.map(toCategoryOption)}
       value={value}
       error={error?.message}

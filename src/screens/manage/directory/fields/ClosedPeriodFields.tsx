@@ -11,7 +11,7 @@ import { TextField } from '../../../../components/Form/TextField';
 import { IconButton } from '../../../../components/IconButton';
 import { Text } from '../../../../components/Text';
 import { spacing } from '../../../../theme';
-import { FieldPair } from '../../curation/FieldPair';
+import { FieldPair } from '../../portal/FieldPair';
 import type { EntryFieldProps } from './EntryFieldProps';
 
 export function ClosedPeriodFields({ control }: EntryFieldProps): ReactElement {
@@ -24,7 +24,7 @@ export function ClosedPeriodFields({ control }: EntryFieldProps): ReactElement {
   return (
     <>
       {fields.map(({ id }, index) => {
-        const title = t('curation.closed.title', { number: index + 1 });
+        const title = t('directoryEditor.closed.title', { number: index + 1 });
         return (
           <Card key={id} contentStyle={styles.period}>
             <View style={styles.header}>
@@ -32,7 +32,7 @@ export function ClosedPeriodFields({ control }: EntryFieldProps): ReactElement {
               <IconButton
                 icon="trash-can-outline"
                 color="textMuted"
-                label={t('curation.removeItem', { name: title })}
+                label={t('directoryEditor.removeItem', { name: title })}
                 onPress={() => remove(index)}
               />
             </View>
@@ -41,21 +41,21 @@ export function ClosedPeriodFields({ control }: EntryFieldProps): ReactElement {
                 control={control}
                 name={`closedPeriods.${index}.from`}
                 mode="date"
-                label={t('curation.closed.from')}
+                label={t('directoryEditor.closed.from')}
               />
               <DateTimeField
                 control={control}
                 name={`closedPeriods.${index}.to`}
                 mode="date"
                 minimumDate={periods[index]?.from || undefined}
-                label={t('curation.closed.to')}
+                label={t('directoryEditor.closed.to')}
               />
             </FieldPair>
             <TextField
               control={control}
               name={`closedPeriods.${index}.note`}
-              label={t('curation.closed.note')}
-              placeholder={t('curation.closed.notePlaceholder')}
+              label={t('directoryEditor.closed.note')}
+              placeholder={t('directoryEditor.closed.notePlaceholder')}
             />
           </Card>
         );
@@ -64,7 +64,7 @@ export function ClosedPeriodFields({ control }: EntryFieldProps): ReactElement {
       <Button
         variant="secondary"
         icon="calendar-remove-outline"
-        label={t('curation.closed.add')}
+        label={t('directoryEditor.closed.add')}
         onPress={() => append({ from: '', to: '', note: '' }, { shouldFocus: false })}
       />
     </>

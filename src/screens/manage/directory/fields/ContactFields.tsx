@@ -10,17 +10,17 @@ export function ContactFields({ control }: EntryFieldProps): ReactElement {
 
   return (
     <>
-      <SectionTitle title={t('curation.entry.contact')} />
+      <SectionTitle title={t('directoryEditor.entry.contact')} />
       <TextField
         control={control}
         name="phone"
-        label={t('curation.fields.phone')}
+        label={t('directoryEditor.fields.phone')}
         inputMode="tel"
       />
       <TextField
         control={control}
         name="email"
-        label={t('curation.fields.email')}
+        label={t('directoryEditor.fields.email')}
         inputMode="email"
         autoCapitalize="none"
         autoCorrect={false}
@@ -28,13 +28,13 @@ export function ContactFields({ control }: EntryFieldProps): ReactElement {
       <TextField
         control={control}
         name="website"
-        label={t('curation.fields.website')}
+        label={t('directoryEditor.fields.website')}
         placeholder="www.example.org"
         inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}
       />
-      <TextField control={control} name="address" label={t('curation.fields.address')} />
+      <TextField control={control} name="address" label={t('directoryEditor.fields.address')} />
     </>
   );
 }

@@ -58,7 +58,7 @@ export function DaySlotsSheet({
             <Button
               variant="secondary"
               icon="content-copy"
-              label={t('curation.hours.copyToWeekdays')}
+              label={t('directoryEditor.hours.copyToWeekdays')}
               onPress={copyAndClose}
             />
           )}
@@ -66,7 +66,9 @@ export function DaySlotsSheet({
         </>
       }
     >
-      {daySlots.length === 0 && <Text color="textSecondary">{t('curation.hours.noSlots')}</Text>}
+      {daySlots.length === 0 && (
+        <Text color="textSecondary">{t('directoryEditor.hours.noSlots')}</Text>
+      )}
       {daySlots.map((slot, index) => (
         <SlotInputs
           key={index}
@@ -75,11 +77,11 @@ export function DaySlotsSheet({
           onRemove={() => setDaySlots(daySlots.filter(old => old !== slot))}
         />
       ))}
-      {hasOverlappingSlots(daySlots) && <FieldError message={t('curation.hours.overlap')} />}
+      {hasOverlappingSlots(daySlots) && <FieldError message={t('directoryEditor.hours.overlap')} />}
       {daySlots.length < MAX_DAY_SLOT_COUNT && (
         <TextButton
           icon="plus"
-          label={t('curation.hours.addSlot')}
+          label={t('directoryEditor.hours.addSlot')}
           onPress={() => setDaySlots([...daySlots, createNextSlot(slots, weekday)])}
           style={styles.addButton}
         />

@@ -6,7 +6,7 @@ import { DateTimeField } from '../../../../components/Form/DateTimeField';
 import { ListGroup } from '../../../../components/ListGroup';
 import { SectionTitle } from '../../../../components/SectionTitle';
 import { SwitchRow } from '../../../../components/SwitchRow';
-import { FieldPair } from '../../curation/FieldPair';
+import { FieldPair } from '../../portal/FieldPair';
 import type { EntryFieldProps } from './EntryFieldProps';
 
 export function EventFields({ control }: EntryFieldProps): ReactElement {
@@ -17,20 +17,20 @@ export function EventFields({ control }: EntryFieldProps): ReactElement {
 
   return (
     <>
-      <SectionTitle title={t('curation.event.title')} />
+      <SectionTitle title={t('directoryEditor.event.title')} />
       <ListGroup>
         <SwitchRow
           icon="calendar-star"
           tone="violet"
-          title={t('curation.event.isEvent')}
-          subtitle={t('curation.event.hint')}
+          title={t('directoryEditor.event.isEvent')}
+          subtitle={t('directoryEditor.event.hint')}
           value={isEnabled.value}
           onChange={isEnabled.onChange}
         />
         {isEnabled.value && (
           <SwitchRow
             icon="white-balance-sunny"
-            title={t('curation.event.allDay')}
+            title={t('directoryEditor.event.allDay')}
             value={allDay.value}
             onChange={allDay.onChange}
           />
@@ -43,14 +43,14 @@ export function EventFields({ control }: EntryFieldProps): ReactElement {
               control={control}
               name="event.start"
               mode="date"
-              label={t('curation.event.startDate')}
+              label={t('directoryEditor.event.startDate')}
             />
             {!allDay.value && (
               <DateTimeField
                 control={control}
                 name="event.startTime"
                 mode="time"
-                label={t('curation.event.startTime')}
+                label={t('directoryEditor.event.startTime')}
               />
             )}
           </FieldPair>
@@ -60,8 +60,8 @@ export function EventFields({ control }: EntryFieldProps): ReactElement {
             name="event.end"
             mode="date"
             minimumDate={startDate || undefined}
-            label={t('curation.event.endDate')}
-            hint={t('curation.event.endDateHint')}
+            label={t('directoryEditor.event.endDate')}
+            hint={t('directoryEditor.event.endDateHint')}
           />
           {!allDay.value && (
             <DateTimeField
@@ -69,7 +69,7 @@ export function EventFields({ control }: EntryFieldProps): ReactElement {
               control={control}
               name="event.endTime"
               mode="time"
-              label={t('curation.event.endTime')}
+              label={t('directoryEditor.event.endTime')}
             />
           )}
         </>

@@ -29,7 +29,7 @@ export function LocationField({ control }: EntryFieldProps): ReactElement {
       <Button
         variant="secondary"
         icon="map-marker-plus-outline"
-        label={t('curation.pin.add')}
+        label={t('directoryEditor.pin.add')}
         onPress={() => onChange(center)}
       />
     );
@@ -39,18 +39,20 @@ export function LocationField({ control }: EntryFieldProps): ReactElement {
   return (
     <>
       <SectionTitle
-        title={t('curation.pin.title')}
-        trailing={<TextButton label={t('curation.pin.remove')} onPress={() => onChange(null)} />}
+        title={t('directoryEditor.pin.title')}
+        trailing={
+          <TextButton label={t('directoryEditor.pin.remove')} onPress={() => onChange(null)} />
+        }
       />
       <Card isFlush>
         <Map
           isInteractive
-          accessibilityLabel={t('curation.pin.map')}
+          accessibilityLabel={t('directoryEditor.pin.map')}
           center={center}
           zoom={tileManifest.maxZoom}
           movablePin={{
             position: value,
-            label: t('curation.pin.title'),
+            label: t('directoryEditor.pin.title'),
             color: colors.danger,
             onChange,
           }}
@@ -58,7 +60,7 @@ export function LocationField({ control }: EntryFieldProps): ReactElement {
         />
       </Card>
       <Text variant="caption" color="textMuted">
-        {t(isOnMap ? 'map.movePinHint' : 'curation.pin.outsideMap')}
+        {t(isOnMap ? 'map.movePinHint' : 'directoryEditor.pin.outsideMap')}
       </Text>
     </>
   );

@@ -36,9 +36,9 @@ export function OpeningHoursField({ control }: EntryFieldProps): ReactElement {
   return (
     <Field
       ref={ref}
-      label={t('curation.fields.opening_hours')}
+      label={t('directoryEditor.fields.opening_hours')}
       labelVariant="section"
-      hint={slots.length === 0 ? t('curation.hours.hint') : undefined}
+      hint={slots.length === 0 ? t('directoryEditor.hours.hint') : undefined}
       error={error?.message}
     >
       <ListGroup>
@@ -47,7 +47,9 @@ export function OpeningHoursField({ control }: EntryFieldProps): ReactElement {
             key={weekday}
             dayName={formatWeekday(weekday)}
             daySlots={listDaySlots(slots, weekday)}
-            emptyText={t(slots.length === 0 ? 'curation.hours.notSet' : 'curation.hours.closed')}
+            emptyText={t(
+              slots.length === 0 ? 'directoryEditor.hours.notSet' : 'directoryEditor.hours.closed',
+            )}
             onPress={() => openDay(weekday)}
           />
         ))}

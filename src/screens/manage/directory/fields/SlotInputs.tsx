@@ -8,7 +8,7 @@ import { Text } from '../../../../components/Text';
 import { closesNextDay } from '../../../../domain/openingSlots';
 import type { OpeningSlot } from '../../../../services/api/generated';
 import { spacing } from '../../../../theme';
-import { FieldPair } from '../../curation/FieldPair';
+import { FieldPair } from '../../portal/FieldPair';
 
 interface SlotInputsProps {
   slot: OpeningSlot;
@@ -26,13 +26,13 @@ export function SlotInputs({ slot, onChange, onRemove }: SlotInputsProps): React
           <FieldPair minFieldWidth={100}>
             <DateTimeInput
               mode="time"
-              label={t('curation.hours.opens')}
+              label={t('directoryEditor.hours.opens')}
               value={slot.open}
               onChange={open => onChange({ ...slot, open })}
             />
             <DateTimeInput
               mode="time"
-              label={t('curation.hours.closes')}
+              label={t('directoryEditor.hours.closes')}
               value={slot.close}
               onChange={close => onChange({ ...slot, close })}
             />
@@ -41,13 +41,17 @@ export function SlotInputs({ slot, onChange, onRemove }: SlotInputsProps): React
         <IconButton
           icon="trash-can-outline"
           color="textMuted"
-          label={t('curation.removeItem', { name: `${slot.open}–${slot.close}` })}
+          label={t('directoryEditor.removeItem', { name: `${slot.open}–${slot.close}` })}
           onPress={onRemove}
         />
       </View>
       {closesNextDay(slot) && (
         <Text variant="caption" color="textMuted">
-          {t(slot.open === slot.close ? 'curation.hours.allDay' : 'curation.hours.closesNextDay')}
+          {t(
+            slot.open === slot.close
+              ? 'directoryEditor.hours.allDay'
+              : 'directoryEditor.hours.closesNextDay',
+          )}
         </Text>
       )}
     </View>

@@ -26,7 +26,7 @@ declare module '../types' {
 
 const editorOptions = { animation: 'slide_from_bottom' } as const;
 
-export const curationRoutes: FeatureRoutes = {
+export const managePortalRoutes: FeatureRoutes = {
   isForEditors: true,
   screens: {
     ManagedDirectory: { component: ManagedDirectoryScreen },

@@ -71,7 +71,7 @@ export function createImportStore<Options, Report>(
       try {
         await files.importFile(file, STORED_FILE_NAME);
       } catch {
-        toasts.getState().showError(i18n.t('curation.import.unreadable'));
+        toasts.getState().showError(i18n.t('imports.unreadable'));
         return;
       }
       set({ file });
@@ -90,9 +90,9 @@ export function createImportStore<Options, Report>(
           return;
         }
         if (pick.status === 'unavailable') {
-          showError(i18n.t('curation.import.unreadable'));
+          showError(i18n.t('imports.unreadable'));
         } else if (pick.file.sizeBytes > MAX_IMPORT_MEGABYTES * 2 ** 20) {
-          showError(i18n.t('curation.import.tooLarge', { limit: MAX_IMPORT_MEGABYTES }));
+          showError(i18n.t('imports.tooLarge', { limit: MAX_IMPORT_MEGABYTES }));
         } else {
           await replaceFile(pick.file);
         }

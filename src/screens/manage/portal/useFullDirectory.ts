@@ -5,5 +5,5 @@ import type { SyncStatus } from '../../../stores/directory/createSnapshotCache';
 
 /** `ManagedDirectoryScreen` loads the data, and stays mounted below the screens that it opens. */
 export function useFullDirectory(): DirectoryData & SyncStatus {
-  return useSnapshot(useContainer().curation.fullDirectory);
+  return useSnapshot(useContainer().portalEditing.fullDirectory);
 }

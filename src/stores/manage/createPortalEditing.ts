@@ -10,12 +10,15 @@ import type {
 import type { Core } from '../createCore';
 import type { Directory } from '../directory/createDirectory';
 import type { Waste } from '../directory/createWaste';
-import type { SummaryStore } from '../manage/createSummaryStore';
 import { createFullDirectory, type FullDirectory } from './createFullDirectory';
 import { createImportStore, removeImportFile, type ImportStore } from './createImportStore';
+import type { SummaryStore } from './createSummaryStore';
 
-/** The maintainer's writes. A `save` without an id creates. Each resolves once its list is current. */
-export interface Curation {
+/**
+ * The maintainer's writes to the directory and the waste calendar. A `save` without an id creates.
+ * Each resolves once its list is current.
+ */
+export interface PortalEditing {
   fullDirectory: FullDirectory;
   saveEntry: (id: string | undefined, body: DirectoryEntryInput) => Promise<void>;
   deleteEntry: (id: string) => Promise<void>;
@@ -34,10 +37,10 @@ interface DependentStores {
   summary: SummaryStore;
 }
 
-export function createCuration(
+export function createPortalEditing(
   core: Core,
   { directory, waste, summary }: DependentStores,
-): Curation {
+): PortalEditing {
   const { api, adapters, lifecycle } = core;
   const fullDirectory = createFullDirectory(core);
 

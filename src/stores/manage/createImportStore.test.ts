@@ -20,7 +20,7 @@ async function startImport(sizeBytes = 1000) {
     file: { uri: 'file:///cache/a.ics', fileName: 'a.ics', mimeType: 'text/calendar', sizeBytes },
   });
   const container = await phone.launch();
-  const store = container.curation.createWasteImport('millfield');
+  const store = container.portalEditing.createWasteImport('millfield');
   await store.getState().pickFile();
   return { phone, container, store, storedFiles: phone.adapters.files.storedSizes };
 }

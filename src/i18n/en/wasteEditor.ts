@@ -1,0 +1,26 @@
+export const wasteEditor = {
+  title: 'Waste calendar',
+  villages: 'Villages',
+  empty: {
+    title: 'No upcoming dates',
+    message: 'Import the calendar file of your waste company, or add single dates.',
+  },
+  add: 'Add date',
+  addTitle: 'New date in {{village}}',
+  editTitle: 'Change date in {{village}}',
+  date: 'Date',
+  type: 'What is collected',
+  saved: 'Date saved',
+  remove: 'Remove date',
+  removeQuestion: 'Remove this date?',
+  removeMessage: '{{type}} on {{date}} will no longer be in the calendar of {{village}}.',
+  removed: 'Date removed',
+  home: {
+    datesUntil: 'Dates until {{date}}',
+    noDates: 'No dates yet',
+    expiring: 'The waste calendar is about to run out',
+    expired: 'The waste calendar has run out',
+    lastDate: 'At least one village has no dates after {{date}}.',
+    addDates: 'Add new dates',
+  },
+};
