@@ -24,7 +24,10 @@ export interface MapProps {
   zoom: number;
   /** When false, the map is a still picture that leaves all gestures to its parent. */
   isInteractive: boolean;
+  /** Overlapping pins become one marker with their count, which zooms in when pressed. */
   pins?: readonly MapPin[];
+  /** Called in place of zooming when the pressed pins overlap even at the highest level. */
+  onInseparablePinsPress?: (pinIds: string[]) => void;
   movablePin?: MovablePin;
   /** Must give the map its size. */
   style?: StyleProp<ViewStyle>;

@@ -46,6 +46,7 @@ export const lightColors = {
   onInverseSurface: '#F1F5F9',
   backdrop: 'rgba(15, 23, 42, 0.55)',
   bannerSky: '#FFD98A',
+  mapShade: 'rgba(14, 32, 84, 0)',
 };
 
 export type Colors = typeof lightColors;
@@ -65,6 +66,7 @@ export const darkColors: Colors = {
   onInverseSurface: '#0F172A',
   backdrop: 'rgba(0, 0, 0, 0.65)',
   bannerSky: '#111A38',
+  mapShade: 'rgba(14, 32, 84, 0.42)',
 };
 
 export const lightTones: Record<ToneName, Tone> = {

@@ -7,7 +7,7 @@ import { renderWithContainer } from '../../../test/renderWithContainer';
 import { tileManifest } from '../../config/tileManifest';
 import { getBoundsCenter } from '../../domain/geography';
 import { offsetCoordinates } from '../../domain/mapCamera';
-import type { MapProps } from '../../platform/MapProps';
+import type { MapPin, MapProps } from '../../platform/MapProps';
 import { TileMap } from './TileMap';
 
 const center = getBoundsCenter(tileManifest.bounds);
@@ -76,6 +76,33 @@ it('does not zoom in beyond the bundled levels', () => {
   renderMap({ zoom: 25 });
 
   expect(screen.getByRole('button', { name: 'Zoom in' })).toBeDisabled();
+});
+
+function buildPins(distanceAtMaxZoom: number): MapPin[] {
+  return ['first', 'second'].map((id, index) => ({
+    id,
+    label: id,
+    color: 'red',
+    position: offsetCoordinates(center, { x: index * distanceAtMaxZoom, y: 0 }, zoom),
+    onPress: jest.fn(),
+  }));
+}
+
+it('zooms in until the pins of a pressed cluster are separate', () => {
+  renderMap({ zoom: tileManifest.minZoom, pins: buildPins(60) });
+
+  fireEvent.press(screen.getByRole('button', { name: '2 pins close together' }));
+
+  expect(screen.getAllByRole('button', { name: /first|second/ })).toHaveLength(2);
+});
+
+it('reports the pins of a pressed cluster that no level separates', () => {
+  const onInseparablePinsPress = jest.fn();
+  renderMap({ pins: buildPins(10), onInseparablePinsPress });
+
+  fireEvent.press(screen.getByRole('button', { name: '2 pins close together' }));
+
+  expect(onInseparablePinsPress).toHaveBeenCalledWith(['first', 'second']);
 });
 
 it('is one picture without controls when it is not interactive', () => {

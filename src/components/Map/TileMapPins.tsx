@@ -6,8 +6,9 @@ import { tileManifest } from '../../config/tileManifest';
 import { clampToBounds, type Coordinates } from '../../domain/geography';
 import { getViewportOffset, offsetCoordinates, type Camera } from '../../domain/mapCamera';
 import { projectCoordinates } from '../../domain/mercator';
-import type { MapPin, MovablePin } from '../../platform/MapProps';
+import type { MovablePin } from '../../platform/MapProps';
 import { PIN_SIZE, PinIcon } from './PinIcon';
+import type { MapMarker } from './useMarkers';
 import { useMovablePinAccessibility } from './useMovablePinAccessibility';
 
 interface PinProps<Pin> {
@@ -20,7 +21,7 @@ function getPinStyle(position: Coordinates, camera: Camera): StyleProp<ViewStyle
   return [styles.pin, { transform: [{ translateX: x }, { translateY: y }] }];
 }
 
-export function FixedPin({ pin, camera }: PinProps<MapPin>): ReactElement {
+export function FixedPin({ pin, camera }: PinProps<MapMarker>): ReactElement {
   return (
     <Pressable
       role={pin.onPress ? 'button' : 'img'}
@@ -29,7 +30,7 @@ export function FixedPin({ pin, camera }: PinProps<MapPin>): ReactElement {
       onPress={pin.onPress}
       style={({ pressed }) => [getPinStyle(pin.position, camera), pressed && styles.pressed]}
     >
-      <PinIcon color={pin.color} />
+      <PinIcon color={pin.color} count={pin.count} />
     </Pressable>
   );
 }

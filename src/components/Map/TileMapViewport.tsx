@@ -14,14 +14,19 @@ import { clampToBounds } from '../../domain/geography';
 import { clampZoom, offsetCoordinates, zoomCamera, type Camera } from '../../domain/mapCamera';
 import type { Point, Size } from '../../domain/mercator';
 import type { MapProps } from '../../platform/MapProps';
+import { useTheme } from '../../theme';
 import { TileLayer, type GetTileUri } from './TileLayer';
 import { DraggablePin, FixedPin } from './TileMapPins';
 import type { UpdateCamera } from './useMapCamera';
+import { useMarkers } from './useMarkers';
 
 /** Below a scroll view's touch slop, so that the map takes the drag before an enclosing form. */
 const MIN_PAN_DISTANCE = 6;
 
-interface TileMapViewportProps extends Pick<MapProps, 'isInteractive' | 'pins' | 'movablePin'> {
+interface TileMapViewportProps extends Pick<
+  MapProps,
+  'isInteractive' | 'pins' | 'onInseparablePinsPress' | 'movablePin'
+> {
   camera: Camera;
   updateCamera: UpdateCamera;
   viewport: Size;
@@ -30,13 +35,16 @@ interface TileMapViewportProps extends Pick<MapProps, 'isInteractive' | 'pins' |
 
 export function TileMapViewport({
   isInteractive,
-  pins = [],
+  pins,
+  onInseparablePinsPress,
   movablePin,
   camera,
   updateCamera,
   viewport,
   getTileUri,
 }: TileMapViewportProps): ReactElement {
+  const { colors } = useTheme();
+  const markers = useMarkers({ pins, onInseparablePinsPress }, camera.zoom, updateCamera);
   const toOffset = (x: number, y: number): Point => ({
     x: x - viewport.width / 2,
     y: y - viewport.height / 2,
@@ -91,8 +99,9 @@ export function TileMapViewport({
             getTileUri={getTileUri}
           />
         ))}
-        {pins.map(pin => (
-          <FixedPin key={pin.id} pin={pin} camera={camera} />
+        <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.mapShade }]} />
+        {markers.map(marker => (
+          <FixedPin key={marker.id} pin={marker} camera={camera} />
         ))}
         {movablePin && <DraggablePin pin={movablePin} camera={camera} />}
       </View>

@@ -21,6 +21,7 @@ jest.mock('react-native-maps', () => {
     __esModule: true,
     default: MapView,
     Marker: View,
+    Polygon: View,
     LocalTile: (props: object) => <View testID="tiles" {...props} />,
   };
 });

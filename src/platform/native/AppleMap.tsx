@@ -1,17 +1,23 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
-import MapView, { LocalTile, Marker, type LatLng, type Region } from 'react-native-maps';
+import MapView, { LocalTile, Marker, Polygon, type LatLng, type Region } from 'react-native-maps';
 
 import { MapFrame } from '../../components/Map/MapFrame';
 import { PIN_SIZE, PinIcon } from '../../components/Map/PinIcon';
 import { useMapCamera, type UpdateCamera } from '../../components/Map/useMapCamera';
+import { useMarkers } from '../../components/Map/useMarkers';
 import { useMovablePinAccessibility } from '../../components/Map/useMovablePinAccessibility';
 import { tileManifest } from '../../config/tileManifest';
-import { clampToBounds, getDistanceInMeters, type Coordinates } from '../../domain/geography';
+import {
+  clampToBounds,
+  getDistanceInMeters,
+  type Bounds,
+  type Coordinates,
+} from '../../domain/geography';
 import { offsetCoordinates, type Camera } from '../../domain/mapCamera';
 import { TILE_SIZE, type Size } from '../../domain/mercator';
-import { transitionDuration } from '../../theme';
+import { transitionDuration, useTheme } from '../../theme';
 import type { MapProps, MovablePin } from '../MapProps';
 
 /** With 256, MapKit loads the next higher level on Retina screens, and the last level has none. */
@@ -19,6 +25,17 @@ const RETINA_TILE_SIZE = 512;
 const ZOOM_TOLERANCE = 0.05;
 const CENTER_TOLERANCE_METERS = 2;
 const PIN_TIP_OFFSET = { x: 0, y: -PIN_SIZE / 2 };
+const SHADE_MARGIN_DEGREES = 1;
+const SHADE_CORNERS = listCorners(tileManifest.bounds, SHADE_MARGIN_DEGREES);
+
+function listCorners({ south, west, north, east }: Bounds, marginDegrees: number): LatLng[] {
+  return [
+    { latitude: south - marginDegrees, longitude: west - marginDegrees },
+    { latitude: north + marginDegrees, longitude: west - marginDegrees },
+    { latitude: north + marginDegrees, longitude: east + marginDegrees },
+    { latitude: south - marginDegrees, longitude: east + marginDegrees },
+  ];
+}
 
 function toLatLng({ lat, lng }: Coordinates): LatLng {
   return { latitude: lat, longitude: lng };
@@ -68,7 +85,10 @@ function DraggableMarker({ pin }: { pin: MovablePin }): ReactElement {
   );
 }
 
-interface MapKitViewportProps extends Pick<MapProps, 'isInteractive' | 'pins' | 'movablePin'> {
+interface MapKitViewportProps extends Pick<
+  MapProps,
+  'isInteractive' | 'pins' | 'onInseparablePinsPress' | 'movablePin'
+> {
   camera: Camera;
   updateCamera: UpdateCamera;
   viewport: Size;
@@ -76,12 +96,15 @@ interface MapKitViewportProps extends Pick<MapProps, 'isInteractive' | 'pins' | 
 
 function MapKitViewport({
   isInteractive,
-  pins = [],
+  pins,
+  onInseparablePinsPress,
   movablePin,
   camera,
   updateCamera,
   viewport,
 }: MapKitViewportProps): ReactElement {
+  const { colors } = useTheme();
+  const markers = useMarkers({ pins, onInseparablePinsPress }, camera.zoom, updateCamera);
   const mapRef = useRef<MapView>(null);
   const shownCamera = useRef(camera);
 
@@ -111,20 +134,21 @@ function MapKitViewport({
         pathTemplate={`${ReactNativeBlobUtil.fs.dirs.MainBundleDir}/tiles/{z}/{x}/{y}.png`}
         tileSize={RETINA_TILE_SIZE}
       />
-      {pins.map(pin => (
+      <Polygon coordinates={SHADE_CORNERS} fillColor={colors.mapShade} strokeWidth={0} />
+      {markers.map(marker => (
         <Marker
-          key={pin.id}
-          coordinate={toLatLng(pin.position)}
+          key={marker.id}
+          coordinate={toLatLng(marker.position)}
           centerOffset={PIN_TIP_OFFSET}
-          onPress={pin.onPress}
+          onPress={marker.onPress}
         >
           <View
             accessible
-            role={pin.onPress ? 'button' : 'img'}
-            aria-label={pin.label}
-            onAccessibilityTap={pin.onPress}
+            role={marker.onPress ? 'button' : 'img'}
+            aria-label={marker.label}
+            onAccessibilityTap={marker.onPress}
           >
-            <PinIcon color={pin.color} />
+            <PinIcon color={marker.color} count={marker.count} />
           </View>
         </Marker>
       ))}

@@ -10,12 +10,7 @@ import { OfflineBanner } from '../../../components/OfflineBanner';
 import { SquareThumbnail } from '../../../components/Post/SquareThumbnail';
 import { Text } from '../../../components/Text';
 import { tileManifest } from '../../../config/tileManifest';
-import {
-  getBoundsCenter,
-  getDistanceInMeters,
-  getEnclosingBounds,
-  isWithinBounds,
-} from '../../../domain/geography';
+import { getBoundsCenter, getEnclosingBounds, isWithinBounds } from '../../../domain/geography';
 import { getFittingZoom } from '../../../domain/mercator';
 import { useContainer } from '../../../hooks/useContainer';
 import { useIsOnline } from '../../../hooks/useIsOnline';
@@ -25,8 +20,6 @@ import { getPostTitle } from '../post/getPostTitle';
 import { MapLegend } from './MapLegend';
 
 const EXCERPT_LENGTH = 80;
-/** Pins that are closer than this cover each other even at the highest zoom level. */
-const OVERLAP_DISTANCE_METERS = 20;
 
 type LocatedReport = Post & { location: Location };
 
@@ -53,17 +46,6 @@ export function ReportMap({ reports }: { reports: LocatedReport[] }): ReactEleme
   const [bounds] = useState(() => getEnclosingBounds(reports.map(report => report.location)));
   const [overlappingReports, setOverlappingReports] = useState<LocatedReport[]>([]);
 
-  function handlePinPress({ id, location }: LocatedReport): void {
-    const nearbyReports = reports.filter(
-      other => getDistanceInMeters(location, other.location) < OVERLAP_DISTANCE_METERS,
-    );
-    if (nearbyReports.length > 1) {
-      setOverlappingReports(nearbyReports);
-    } else {
-      navigation.navigate('PostDetail', { id });
-    }
-  }
-
   return (
     <>
       <Map
@@ -76,8 +58,11 @@ export function ReportMap({ reports }: { reports: LocatedReport[] }): ReactEleme
           position: report.location,
           label: `${t(`board.categories.${report.category}.title`)}: ${getExcerpt(report)}`,
           color: report.category === 'idea' ? colors.accent : colors.danger,
-          onPress: () => handlePinPress(report),
+          onPress: () => navigation.navigate('PostDetail', { id: report.id }),
         }))}
+        onInseparablePinsPress={ids =>
+          setOverlappingReports(reports.filter(report => ids.includes(report.id)))
+        }
         style={styles.map}
       />
       <BottomBar>
