@@ -36,7 +36,8 @@ type UserQuery struct {
 func (u *Users) List(ctx context.Context, userQuery UserQuery) (paging.Page[User], error) {
 	query := u.db.WithContext(ctx).Model(&User{})
 	if search := strings.TrimSpace(userQuery.Search); search != "" {
-		query = query.Where("normalize_text(coalesce(display_name, '') || ' ' || email) LIKE normalize_text(?)",
+		query = query.Scopes(database.PlanEachCall).Where(
+			"normalize_text(coalesce(display_name, '') || ' ' || email) LIKE normalize_text(?)",
 			database.ContainsPattern(search))
 	}
 	if userQuery.OnlyStaff {

@@ -40,8 +40,7 @@ func (s *Service) DeleteUserData(tx *gorm.DB, userID uuid.UUID) (afterCommit fun
 }
 
 func listAllPostsOf(db *gorm.DB, authorID uuid.UUID) ([]Post, error) {
-	var posts []Post
-	err := selectPosts(db, &account.User{ID: authorID}).Where("posts.author_id = ?", authorID).Order(OrderOldest.getOrderClause()).Find(&posts).Error
+	posts, err := scanPosts(selectPosts(db, &account.User{ID: authorID}).Where("posts.author_id = ?", authorID).Order(OrderOldest.getOrderClause()))
 	if err != nil {
 		return nil, fmt.Errorf("list the user's posts: %w", err)
 	}

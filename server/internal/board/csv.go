@@ -38,9 +38,8 @@ type CSVFormat struct {
 // ExportReports returns all reports as CSV, by number, in the dialect that Excel expects in the
 // language of format.
 func (s *Service) ExportReports(ctx context.Context, format CSVFormat) ([]byte, error) {
-	var reports []Post
-	err := selectPosts(s.db.WithContext(ctx), nil).
-		Where("posts.report_number IS NOT NULL").Order("posts.report_number").Find(&reports).Error
+	reports, err := scanPosts(selectPosts(s.db.WithContext(ctx), nil).
+		Where("posts.report_number IS NOT NULL").Order("posts.report_number"))
 	if err != nil {
 		return nil, fmt.Errorf("list reports: %w", err)
 	}

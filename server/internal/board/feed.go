@@ -46,7 +46,10 @@ func (s *Service) ListPosts(ctx context.Context, viewer *account.User, filter Fi
 // A search such as "128" or "#128" also finds the report with that number.
 func filterBySearch(query *gorm.DB, search string) *gorm.DB {
 	const containsWord = "posts.search_text LIKE normalize_text(?)"
-	search = strings.TrimSpace(search)
+	if search = strings.TrimSpace(search); search == "" {
+		return query
+	}
+	query = query.Scopes(database.PlanEachCall)
 	if number, err := strconv.ParseInt(strings.TrimPrefix(search, "#"), 10, 32); err == nil {
 		return query.Where(containsWord+" OR posts.report_number = ?", database.ContainsPattern(search), number)
 	}
@@ -74,10 +77,9 @@ func (s *Service) ListOwnPosts(ctx context.Context, author account.User, cursor 
 
 // ListOpenReports returns every report that a new one could duplicate, newest first.
 func (s *Service) ListOpenReports(ctx context.Context, viewer *account.User) ([]Post, error) {
-	var reports []Post
-	err := selectFeed(s.db.WithContext(ctx), viewer).
+	reports, err := scanPosts(selectFeed(s.db.WithContext(ctx), viewer).
 		Where("posts.report_status IN ? AND NOT posts.withdrawn", []Status{StatusReceived, StatusInProgress}).
-		Order(OrderNewest.getOrderClause()).Find(&reports).Error
+		Order(OrderNewest.getOrderClause()))
 	if err != nil {
 		return nil, fmt.Errorf("list open reports: %w", err)
 	}

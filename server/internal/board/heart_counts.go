@@ -55,8 +55,11 @@ func (b *Broadcaster) publishHeartCounts(ctx context.Context) {
 	if len(postIDs) == 0 {
 		return
 	}
-	var posts []Post
-	err := b.db.WithContext(ctx).Select("id", "heart_count").Where("id IN ?", postIDs).Where(isVisible).Find(&posts).Error
+	var posts []struct {
+		ID         uuid.UUID
+		HeartCount int
+	}
+	err := b.db.WithContext(ctx).Table("posts").Select("id", "heart_count").Where("id IN ?", postIDs).Where(isVisible).Find(&posts).Error
 	if err != nil {
 		b.logger.WarnContext(ctx, "read heart counts", "error", err)
 		return

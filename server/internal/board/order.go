@@ -54,5 +54,5 @@ func (o Order) filterAfter(query *gorm.DB, key sortKey) *gorm.DB {
 }
 
 func findPage(query *gorm.DB, order Order, cursor *string) (paging.Page[Post], error) {
-	return paging.Find(query.Order(order.getOrderClause()), cursor, order.filterAfter, getSortKey)
+	return paging.Scan(query.Order(order.getOrderClause()), cursor, order.filterAfter, getSortKey, scanPosts)
 }

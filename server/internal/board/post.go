@@ -44,7 +44,7 @@ const (
 	Hidden  Visibility = "hidden"
 )
 
-// Post is a post as one viewer sees it; selectPosts fills it. A withdrawn report has an empty Text
+// Post is a post as one viewer sees it; scanPosts fills it. A withdrawn report has an empty Text
 // and no author, media or location.
 type Post struct {
 	ID         uuid.UUID
@@ -52,7 +52,7 @@ type Post struct {
 	AuthorName *string
 	Category   Category
 	Text       string
-	Media      media.File `gorm:"embedded;embeddedPrefix:media_"`
+	Media      media.File
 	Latitude   *float64
 	Longitude  *float64
 	HeartCount int
@@ -66,7 +66,7 @@ type Post struct {
 	// ReportNumber and ReportStatus are zero unless the category is a report.
 	ReportNumber  int
 	ReportStatus  Status
-	ReportUpdates []ReportUpdate `gorm:"serializer:json"`
+	ReportUpdates []ReportUpdate
 	Withdrawn     bool
 
 	CreatedAt time.Time

@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/lib/pq"
 	"gorm.io/gorm"
 
 	"belfry/server/internal/account"
@@ -67,7 +68,7 @@ func attachFlags(page paging.Page[Post], flagQuery *gorm.DB) (paging.Page[Flagge
 		postIDs[index] = post.ID
 	}
 	var flags []Flag
-	if err := flagQuery.Where("post_id IN ?", postIDs).Order("created_at").Find(&flags).Error; err != nil {
+	if err := flagQuery.Where("post_id = ANY(?)", pq.Array(postIDs)).Order("created_at").Find(&flags).Error; err != nil {
 		return paging.Page[FlaggedPost]{}, fmt.Errorf("list flags: %w", err)
 	}
 	flagsByPostID := map[uuid.UUID][]Flag{}

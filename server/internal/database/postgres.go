@@ -59,6 +59,7 @@ func Open(url string, maxConnections int, now clock.Clock, logger *slog.Logger) 
 	if err != nil {
 		return nil, errors.Join(fmt.Errorf("connect to PostgreSQL: %w", err), pool.Close())
 	}
+	db.ClauseBuilders["LIMIT"] = buildLiteralLimit
 	return db, nil
 }
 

@@ -2,6 +2,7 @@ package directoryimport
 
 import (
 	"fmt"
+	"maps"
 	"slices"
 
 	"github.com/google/uuid"
@@ -42,6 +43,9 @@ func (s *Service) planImport(db *gorm.DB, request Request, table spreadsheet.Tab
 	planner.report.Columns = matchColumns(table, request.Fields)
 	// Every row is read first, because planning one needs the keys of the whole file.
 	readers := planner.readRows(table)
+	if err := stored.loadMatches(db, maps.Keys(planner.rowNumbers)); err != nil {
+		return importPlan{}, err
+	}
 	for index, reader := range readers {
 		row := importfile.Row{Number: table.Rows[index].Number, Label: reader.entry.Name, Outcome: importfile.Skipped, Notes: reader.notes}
 		if !reader.isSkipped {

@@ -3,9 +3,11 @@ package directoryimport
 import (
 	"errors"
 	"fmt"
+	"iter"
 	"strings"
 
 	"github.com/google/uuid"
+	"github.com/lib/pq"
 	"golang.org/x/text/unicode/norm"
 	"gorm.io/gorm"
 
@@ -34,8 +36,9 @@ func (record) TableName() string {
 
 type storedState struct {
 	// categoryIDs maps each normalized key, title and translation to its category.
-	categoryIDs  map[string]uuid.UUID
-	isCategory   map[uuid.UUID]bool
+	categoryIDs map[string]uuid.UUID
+	isCategory  map[uuid.UUID]bool
+	// An entry has only its id, category and name until loadMatches has loaded it.
 	entriesByKey map[Key][]*directory.Entry
 	entriesByID  map[uuid.UUID]*directory.Entry
 	records      map[Key]record
@@ -50,8 +53,10 @@ func getKey(entry *directory.Entry) Key {
 func loadStoredState(db *gorm.DB, catalog *i18n.Catalog) (storedState, error) {
 	var categories []directory.Category
 	var entries []*directory.Entry
-	var records []record
-	if err := errors.Join(db.Order("position").Find(&categories).Error, db.Find(&entries).Error, db.Find(&records).Error); err != nil {
+	if err := errors.Join(
+		db.Order("position").Find(&categories).Error,
+		db.Select("id", "category_id", "name").Find(&entries).Error,
+	); err != nil {
 		return storedState{}, fmt.Errorf("load directory: %w", err)
 	}
 	state := storedState{
@@ -69,10 +74,40 @@ func loadStoredState(db *gorm.DB, catalog *i18n.Catalog) (storedState, error) {
 		state.entriesByKey[key] = append(state.entriesByKey[key], entry)
 		state.entriesByID[entry.ID] = entry
 	}
-	for _, stored := range records {
-		state.records[stored.Key] = stored
-	}
 	return state, nil
+}
+
+// loadMatches loads the records of keys, and the entries that keys or their records refer to.
+func (s storedState) loadMatches(db *gorm.DB, keys iter.Seq[Key]) error {
+	var nameKeys []string
+	var entryIDs []uuid.UUID
+	for key := range keys {
+		nameKeys = append(nameKeys, key.NameKey)
+		for _, entry := range s.entriesByKey[key] {
+			entryIDs = append(entryIDs, entry.ID)
+		}
+	}
+	var records []record
+	if err := db.Where("name_key = ANY(?)", pq.Array(nameKeys)).Find(&records).Error; err != nil {
+		return fmt.Errorf("load import records: %w", err)
+	}
+	for _, stored := range records {
+		s.records[stored.Key] = stored
+		if stored.EntryID != nil {
+			entryIDs = append(entryIDs, *stored.EntryID)
+		}
+	}
+	var entries []directory.Entry
+	if err := db.Where("id = ANY(?)", pq.Array(entryIDs)).Find(&entries).Error; err != nil {
+		return fmt.Errorf("load matching entries: %w", err)
+	}
+	for _, entry := range entries {
+		// A preview holds no lock, so the entry may be newer than the state.
+		if partial := s.entriesByID[entry.ID]; partial != nil {
+			*partial = entry
+		}
+	}
+	return nil
 }
 
 // indexCategories lets a title that a maintainer gave win over a built-in one.

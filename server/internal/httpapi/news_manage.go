@@ -44,11 +44,17 @@ func (h *Handlers) DeleteNews(ctx context.Context, request api.DeleteNewsRequest
 }
 
 func (h *Handlers) ListManagedNews(ctx context.Context, request api.ListManagedNewsRequestObject) (api.ListManagedNewsResponseObject, error) {
-	page, err := h.News.ListByStatus(ctx, news.Status(request.Params.Status), request.Params.Cursor)
-	if err != nil {
-		return nil, err
+	status := news.Status(request.Params.Status)
+	loadPage := func(ctx context.Context) (api.NewsPage, error) {
+		page, err := h.News.ListByStatus(ctx, status, request.Params.Cursor)
+		return h.toNewsPage(page), err
 	}
-	return api.ListManagedNews200JSONResponse(h.toNewsPage(page)), nil
+	// The files of unpublished items have signed URLs, which would expire in the cache.
+	if status != news.StatusPublished {
+		page, err := loadPage(ctx)
+		return api.ListManagedNews200JSONResponse(page), err
+	}
+	return h.getCachedNews(ctx, func(ctx context.Context) (any, error) { return loadPage(ctx) })
 }
 
 func (h *Handlers) GetManagedNews(ctx context.Context, request api.GetManagedNewsRequestObject) (api.GetManagedNewsResponseObject, error) {

@@ -2,7 +2,6 @@ package httpapi
 
 import (
 	"context"
-	"strings"
 	"time"
 
 	"github.com/gofiber/fiber/v2"
@@ -10,7 +9,7 @@ import (
 	"belfry/server/internal/responsecache"
 )
 
-// cachedResponse answers the most frequent public reads with bytes that are already encoded.
+// cachedResponse answers the most frequent reads with bytes that are already encoded.
 type cachedResponse responsecache.Response
 
 // revisionSource tells when the responses built from a feature's data become stale.
@@ -31,7 +30,7 @@ func getCachedResponse(
 	source revisionSource,
 	load func(context.Context) (any, error),
 ) (cachedResponse, error) {
-	revision, err := source.GetRevision(ctx)
+	revision, err := cache.ReadRevision(ctx, source.GetRevision)
 	if err != nil {
 		return cachedResponse{}, err
 	}
@@ -62,15 +61,17 @@ func (r cachedResponse) VisitGetNewsManifestResponse(c *fiber.Ctx) error {
 	return r.send(c)
 }
 
+func (r cachedResponse) VisitListManagedNewsResponse(c *fiber.Ctx) error {
+	return r.send(c)
+}
+
 func (r cachedResponse) VisitListEntriesResponse(c *fiber.Ctx) error {
 	return r.send(c)
 }
 
 func (r cachedResponse) send(c *fiber.Ctx) error {
-	c.Set(fiber.HeaderETag, r.ETag)
 	c.Vary(fiber.HeaderAcceptEncoding)
-	if strings.Contains(c.Get(fiber.HeaderIfNoneMatch), r.ETag) {
-		c.Status(fiber.StatusNotModified)
+	if revalidate(c, r.ETag) {
 		return nil
 	}
 	c.Set(fiber.HeaderContentType, fiber.MIMEApplicationJSON)

@@ -5,7 +5,6 @@ import (
 
 	"github.com/gofiber/fiber/v2"
 	"github.com/gofiber/fiber/v2/middleware/compress"
-	"github.com/gofiber/fiber/v2/middleware/etag"
 
 	"belfry/server/internal/api"
 )
@@ -17,22 +16,16 @@ var routeParameterPattern = regexp.MustCompile(`:(\w+)`)
 type contractRouter struct {
 	fiber.Router
 	handlers *Handlers
-	// compress and etag skip a response whose handler has set Content-Encoding or ETag itself.
+	// compress skips a response whose handler has set Content-Encoding itself.
 	compress fiber.Handler
-	etag     fiber.Handler
 }
 
 func newContractRouter(router fiber.Router, handlers *Handlers) contractRouter {
-	return contractRouter{
-		Router:   router,
-		handlers: handlers,
-		compress: compress.New(),
-		etag:     etag.New(etag.Config{Weak: true}),
-	}
+	return contractRouter{Router: router, handlers: handlers, compress: compress.New()}
 }
 
 func (r contractRouter) Get(path string, handlers ...fiber.Handler) fiber.Router {
-	return r.addOperation(fiber.MethodGet, path, append([]fiber.Handler{setCacheHeaders, r.etag}, handlers...))
+	return r.addOperation(fiber.MethodGet, path, append([]fiber.Handler{setCacheHeaders, setETag}, handlers...))
 }
 
 func (r contractRouter) Head(path string, handlers ...fiber.Handler) fiber.Router {

@@ -3,7 +3,6 @@ package httpapi
 import (
 	"github.com/gofiber/fiber/v2"
 	"github.com/gofiber/fiber/v2/middleware/compress"
-	"github.com/gofiber/fiber/v2/middleware/etag"
 
 	"belfry/server/internal/publicpage"
 )
@@ -19,7 +18,7 @@ func (h *Handlers) registerRoutes(router fiber.Router) {
 	newsPages := publicpage.NewsPages{Site: site, Now: h.Now, Municipality: h.Municipality, News: h.News, Media: h.Media}
 	router.Get("/share/news/:id", newsPages.ServeItem)
 	router.Get("/share/posts/:id", publicpage.PostPages{Site: site, Board: h.Board, Media: h.Media}.ServePost)
-	router.Get("/feeds/news.atom", etag.New(etag.Config{Weak: true}), compress.New(), newsPages.ServeFeed)
+	router.Get("/feeds/news.atom", compress.New(), setETag, newsPages.ServeFeed)
 	router.Get("/feeds/events/:id.ics", h.serveEventCalendar)
 	router.Get("/feeds/waste/:villageId.ics", h.serveWasteFeed)
 }

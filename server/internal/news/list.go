@@ -102,7 +102,7 @@ func (s *Service) querySection(ctx context.Context, current section, filter Filt
 		query = query.Where("id IN ?", filter.IDs)
 	}
 	for word := range strings.FieldsSeq(filter.Search) {
-		query = query.Where("search_text LIKE normalize_text(?)", database.ContainsPattern(word))
+		query = query.Scopes(database.PlanEachCall).Where("search_text LIKE normalize_text(?)", database.ContainsPattern(word))
 	}
 	return query
 }

@@ -3,6 +3,7 @@ package news
 import (
 	"regexp"
 	"strings"
+	"unicode"
 )
 
 const maxTeaserLength = 160
@@ -12,7 +13,7 @@ var bulletMarker = regexp.MustCompile(`(?m)^[ \t]*[-*•][ \t]+`)
 // BuildTeaser returns the start of body on one line. It cuts after a whole word, unless that would
 // drop more than half of the teaser.
 func BuildTeaser(body string) string {
-	text := collapseWhitespace(bulletMarker.ReplaceAllString(body, "• "))
+	text := collapseWhitespace(bulletMarker.ReplaceAllString(takeWords(body, maxTeaserLength), "• "))
 	characters := []rune(text)
 	if len(characters) <= maxTeaserLength {
 		return text
@@ -22,6 +23,20 @@ func BuildTeaser(body string) string {
 		start = strings.TrimRight(start[:index], " .,;:•")
 	}
 	return start + "…"
+}
+
+// takeWords returns a start of text that ends after a word and has more than minLength characters
+// besides whitespace, or all of text.
+func takeWords(text string, minLength int) string {
+	length := 0
+	for index, character := range text {
+		if !unicode.IsSpace(character) {
+			length++
+		} else if length > minLength {
+			return text[:index]
+		}
+	}
+	return text
 }
 
 func collapseWhitespace(text string) string {

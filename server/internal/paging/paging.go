@@ -41,6 +41,20 @@ func Find[Item, Key any](
 	after func(*gorm.DB, Key) *gorm.DB,
 	getKey func(Item) Key,
 ) (Page[Item], error) {
+	return Scan(query, cursor, after, getKey, func(query *gorm.DB) (rows []Item, err error) {
+		err = query.Find(&rows).Error
+		return rows, err
+	})
+}
+
+// Scan is Find for items that scanRows reads in place of GORM.
+func Scan[Item, Key any](
+	query *gorm.DB,
+	cursor *string,
+	after func(*gorm.DB, Key) *gorm.DB,
+	getKey func(Item) Key,
+	scanRows func(*gorm.DB) ([]Item, error),
+) (Page[Item], error) {
 	if cursor != nil {
 		key, err := DecodeCursor[Key](*cursor)
 		if err != nil {
@@ -48,8 +62,8 @@ func Find[Item, Key any](
 		}
 		query = after(query, key)
 	}
-	rows := []Item{}
-	if err := query.Limit(PageSize + 1).Find(&rows).Error; err != nil {
+	rows, err := scanRows(query.Limit(PageSize + 1))
+	if err != nil {
 		return Page[Item]{}, fmt.Errorf("query page: %w", err)
 	}
 	return NewPage(rows, getKey)

@@ -15,7 +15,7 @@ import (
 	"belfry/server/internal/clock"
 )
 
-const maxCacheBytes = 16 << 20
+const maxCacheBytes = 8 << 20
 
 // Content is what a response is built from.
 type Content struct {
@@ -28,15 +28,15 @@ type Content struct {
 type Response struct {
 	JSON        []byte
 	GzippedJSON []byte
-	// ETag is weak, because it stands for both encodings.
-	ETag      string
-	expiresAt *time.Time
+	ETag        string
+	expiresAt   *time.Time
 }
 
 // Cache is safe for concurrent use.
 type Cache struct {
 	now       clock.Clock
 	responses *otter.Cache[string, Response]
+	revisions revisionReader
 }
 
 // New returns an empty cache.
@@ -47,6 +47,12 @@ func New(now clock.Clock) *Cache {
 			return uint32(len(key) + cap(response.JSON) + cap(response.GzippedJSON)) //nolint:gosec // A page is far below 4 GB.
 		},
 	})}
+}
+
+// ReadRevision returns the result of a call of query that started after ReadRevision was called.
+// Concurrent callers share that call, so they must all pass the same query.
+func (c *Cache) ReadRevision(ctx context.Context, query func(context.Context) (string, error)) (string, error) {
+	return c.revisions.read(ctx, query)
 }
 
 // Get returns the response stored under key, or builds it from load. Concurrent calls with the
@@ -67,16 +73,21 @@ func (c *Cache) Get(ctx context.Context, key string, load func(context.Context) 
 	return c.responses.Get(ctx, key, loader)
 }
 
+// ComputeETag returns a weak ETag, because it stands for every Content-Encoding of body.
+func ComputeETag(body []byte) string {
+	digest := sha256.Sum256(body)
+	return fmt.Sprintf(`W/"%x"`, digest[:12])
+}
+
 func encode(content Content) (Response, error) {
 	encoded, err := json.Marshal(content.Value)
 	if err != nil {
 		return Response{}, fmt.Errorf("encode response: %w", err)
 	}
-	digest := sha256.Sum256(encoded)
 	return Response{
 		JSON:        encoded,
 		GzippedJSON: fasthttp.AppendGzipBytes(nil, encoded),
-		ETag:        fmt.Sprintf(`W/"%x"`, digest[:12]),
+		ETag:        ComputeETag(encoded),
 		expiresAt:   content.ExpiresAt,
 	}, nil
 }

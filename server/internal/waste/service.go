@@ -7,6 +7,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/lib/pq"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -47,9 +48,8 @@ func (s *Service) ListUpcoming(ctx context.Context, villageID *string) ([]Collec
 func (s *Service) FindCalendarEnd(ctx context.Context) (*time.Time, error) {
 	var calendarEnd *time.Time
 	err := s.db.WithContext(ctx).Raw(`
-		SELECT min(last_date)
-		FROM (SELECT max(date) AS last_date FROM waste_collections WHERE village_id IN ? GROUP BY village_id) AS villages`,
-		s.listVillageIDs()).Row().Scan(&calendarEnd)
+		SELECT min((SELECT max(date) FROM waste_collections WHERE village_id = village))
+		FROM unnest(?::text[]) AS village`, pq.Array(s.listVillageIDs())).Row().Scan(&calendarEnd)
 	if err != nil {
 		return nil, fmt.Errorf("find end of waste calendar: %w", err)
 	}
