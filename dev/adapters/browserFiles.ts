@@ -9,23 +9,19 @@ const DOWNLOAD_TIMEOUT_MS = 60_000;
 /** A URI that fails to load, as that of a missing file does on a phone. */
 const MISSING_FILE_URI = 'data:,';
 
-/** Keeps files in IndexedDB, and an object URL for each so that `getUri` is synchronous. */
+/** Keeps files in IndexedDB, and their blobs at hand so that `getUri` is synchronous. */
 export async function createBrowserFiles(): Promise<Files> {
   const database = createStore('belfry-files', 'files');
-  const files = new Map<string, { blob: Blob; uri: string }>();
-
-  function indexFile(name: string, blob: Blob): void {
-    files.set(name, { blob, uri: URL.createObjectURL(blob) });
-  }
+  const files = new Map<string, { blob: Blob; uri?: string }>();
 
   async function storeFile(name: string, blob: Blob): Promise<StoredFile> {
     await set(name, blob, database);
-    indexFile(name, blob);
+    files.set(name, { blob });
     return { name, sizeBytes: blob.size };
   }
 
   for (const [name, blob] of await entries<string, Blob>(database)) {
-    indexFile(name, blob);
+    files.set(name, { blob });
   }
 
   return {
@@ -57,7 +53,11 @@ export async function createBrowserFiles(): Promise<Files> {
       URL.revokeObjectURL(files.get(name)?.uri ?? MISSING_FILE_URI);
       files.delete(name);
     },
-    getUri: name => files.get(name)?.uri ?? MISSING_FILE_URI,
+    getUri(name) {
+      const file = files.get(name);
+      // On demand, because each call blocks on another process.
+      return file ? (file.uri ??= URL.createObjectURL(file.blob)) : MISSING_FILE_URI;
+    },
     getUploadPart(name, mimeType) {
       const file = files.get(name);
       return file

@@ -6,6 +6,8 @@ export interface Lifecycle {
   restore: Emitter;
   /** After launch, on each return to the foreground, and when the connection is back. */
   sync: Emitter;
+  /** After each `sync` has settled: large downloads, which would delay the news on a slow link. */
+  lateSync: Emitter;
   /** In a background run of the system, which lasts at most 30 seconds. */
   backgroundSync: Emitter;
   /** After a sign-out, an expired session or a deleted account: clear all that is private. */
@@ -15,9 +17,12 @@ export interface Lifecycle {
 }
 
 export function createLifecycle(): Lifecycle {
+  const sync = createEmitter();
+  const lateSync = createEmitter();
   return {
     restore: createEmitter(),
-    sync: createEmitter(),
+    sync: { subscribe: sync.subscribe, emit: () => sync.emit().then(lateSync.emit) },
+    lateSync,
     backgroundSync: createEmitter(),
     signOut: createEmitter(),
     explicitSignOut: createEmitter(),

@@ -60,5 +60,8 @@ export async function persistPosts(persistence: Persistence, store: PostStore): 
 
   // A post that was unreadable must not leave a gap in its lists.
   const { items, lists, removeItems } = store.getState();
-  removeItems(Object.values(lists).flatMap(list => list.ids.filter(id => !items[id])));
+  const missingIds = Object.values(lists).flatMap(list => list.ids.filter(id => !items[id]));
+  if (missingIds.length > 0) {
+    removeItems(missingIds);
+  }
 }

@@ -63,6 +63,6 @@ export function createDirectory(core: Core): Directory {
     return EVENT_FILE_NAME;
   }
 
-  lifecycle.sync.subscribe(directory.refresh);
+  lifecycle.lateSync.subscribe(directory.refresh);
   return { ...directory, downloadEventCalendar };
 }

@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useDebounce } from 'use-debounce';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -22,10 +22,10 @@ export function useFeed(): { query: PostQuery; list: PagedListState } {
     posts,
     state => state.getList({ source: 'feed', category: query.category }).syncedAt,
   );
-  const ids = useStore(
-    posts,
-    useShallow(state => (list.syncedAt ? list.ids : findCachedIds(state, query))),
-  );
+  // A selector runs several times for each render, which is too often for searching the cache.
+  const cache = useStore(posts, state => (list.syncedAt ? undefined : state));
+  const cachedIds = useMemo(() => cache && findCachedIds(cache, query), [cache, query]);
+  const ids = cachedIds ?? list.ids;
 
   const [settledSearch] = useDebounce(query.search, SEARCH_DEBOUNCE_MS);
   const isTyping = query.search !== undefined && query.search !== settledSearch;
