@@ -8,7 +8,7 @@ import { API_URL, createHttpServer } from './servers/createHttpServer';
 import { createSocketServer } from './servers/createSocketServer';
 
 /** Monday, 09:00 in the municipality. */
-export const NOW = '2027-01-11T08:00:00Z';
+const NOW = '2027-01-11T08:00:00Z';
 
 export type Phone = ReturnType<typeof createPhone>;
 

@@ -44,7 +44,7 @@ scene('compose-similar-reports', async ({ app, data }) => {
   await expect(app.page.getByTestId('similar-reports')).toBeInViewport();
 });
 
-scene('compose-place-pin', async ({ app }) => {
+scene('compose-pin-picker', async ({ app }) => {
   await openForm(app, 'defect');
   await pressButton(app, app.t('compose.location.move'));
   await expect(app.getByText(app.t('compose.location.mapHint'))).toBeVisible();

@@ -3,6 +3,7 @@ import path from 'node:path';
 import sharp from 'sharp';
 
 import { TILE_SIZE, type Extent, type Point } from '../../src/domain/mercator';
+import { layOutLabels, type Label } from './layOutLabels';
 import {
   getLineWidth,
   isVisibleAtZoom,
@@ -13,7 +14,6 @@ import {
   type Layer,
 } from './mapStyle';
 import type { Shape } from './parseGeoJson';
-import { placeLabels, type Label } from './placeLabels';
 import { projectShapes, type ProjectedShape } from './projectShapes';
 
 /** Pixels per point, as on the sharpest phone screens. */
@@ -108,7 +108,7 @@ export function createTileRenderer(
   const projectedShapes = projectShapes(shapes, zoom);
   const layers = LAYERS.filter(layer => isVisibleAtZoom(layer, zoom));
   const measuringContext = createContext();
-  const labels = placeLabels(projectedShapes, zoom, (text, style) => {
+  const labels = layOutLabels(projectedShapes, zoom, (text, style) => {
     measuringContext.font = getFont(style);
     return measuringContext.measureText(text).width;
   });

@@ -6,9 +6,9 @@ import sharp from 'sharp';
 
 import { listTiles, projectBounds } from '../../src/domain/mercator';
 import { createTileRenderer } from './createTileRenderer';
+import { layOutLabels } from './layOutLabels';
 import { parseGeoJson } from './parseGeoJson';
 import { parseOptions } from './parseOptions';
-import { placeLabels } from './placeLabels';
 import { planTiles } from './planTiles';
 import { projectShapes } from './projectShapes';
 import { writeTiles } from './writeTiles';
@@ -34,7 +34,7 @@ function buildGeoJson(...features: object[]): string {
 
 function getLabelTexts(...features: object[]): string[] {
   const shapes = projectShapes(parseGeoJson(buildGeoJson(...features)).shapes, 17);
-  return placeLabels(shapes, 17, () => 150).map(label => label.text);
+  return layOutLabels(shapes, 17, () => 150).map(label => label.text);
 }
 
 describe('input', () => {

@@ -7,7 +7,7 @@ import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { createStyles, radii, sizes, spacing, useTheme } from '../theme';
-import { tabLooks } from './tabs';
+import { tabAppearances } from './tabs';
 import type { TabDefinition } from './types';
 
 const MIN_FONT_SIZE = 13;
@@ -43,7 +43,7 @@ export function TabBar({ tabs, state, navigation, insets }: TabBarProps): ReactE
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {tabs.map(({ name, badge: Badge }, index) => {
-        const { labelKey, icon, selectedIcon } = tabLooks[name];
+        const { labelKey, icon, selectedIcon } = tabAppearances[name];
         const isSelected = index === state.index;
         return (
           <Touchable

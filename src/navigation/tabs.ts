@@ -1,7 +1,7 @@
 import type { IconName } from '../components/Icon';
 import type { TabName } from './types';
 
-interface TabLook {
+interface TabAppearance {
   labelKey: `common.tabs.${Lowercase<TabName>}`;
   icon: IconName;
   selectedIcon: IconName;
@@ -9,7 +9,7 @@ interface TabLook {
 
 export const tabOrder: TabName[] = ['News', 'Board', 'Service', 'Manage', 'Profile'];
 
-export const tabLooks: Record<TabName, TabLook> = {
+export const tabAppearances: Record<TabName, TabAppearance> = {
   News: {
     labelKey: 'common.tabs.news',
     icon: 'newspaper-variant-outline',

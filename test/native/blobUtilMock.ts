@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 export const diskFiles = new Map<string, number>();
 const directories = new Set<string>();
 
-function settle<Result>(isValid: boolean, getResult: () => Result): Promise<Result> {
+function resolveIfValid<Result>(isValid: boolean, getResult: () => Result): Promise<Result> {
   return isValid ? Promise.resolve(getResult()) : Promise.reject(new Error('File system error'));
 }
 
@@ -26,18 +26,19 @@ export const blobUtilMock = {
     dirs: { DocumentDir: '/documents', CacheDir: '/cache' },
     exists: (path: string) => Promise.resolve(diskFiles.has(path)),
     isDir: (path: string) => Promise.resolve(directories.has(path)),
-    mkdir: (path: string) => settle(!directories.has(path), () => directories.add(path)),
-    stat: (path: string) => settle(diskFiles.has(path), () => ({ size: diskFiles.get(path) })),
+    mkdir: (path: string) => resolveIfValid(!directories.has(path), () => directories.add(path)),
+    stat: (path: string) =>
+      resolveIfValid(diskFiles.has(path), () => ({ size: diskFiles.get(path) })),
     writeFile: (path: string, text: string) => Promise.resolve(diskFiles.set(path, text.length)),
     unlink: (path: string) =>
-      settle(Platform.OS === 'ios' || diskFiles.has(path), () => diskFiles.delete(path)),
+      resolveIfValid(Platform.OS === 'ios' || diskFiles.has(path), () => diskFiles.delete(path)),
     mv: (source: string, target: string) =>
-      settle(
+      resolveIfValid(
         directories.has(getParent(target)) && !(Platform.OS === 'ios' && diskFiles.has(target)),
         () => diskFiles.set(target, diskFiles.get(source) ?? 0).delete(source),
       ),
     lstat: (directory: string) =>
-      settle(directories.has(directory), () =>
+      resolveIfValid(directories.has(directory), () =>
         [...diskFiles]
           .filter(([path]) => getParent(path) === directory)
           .map(([path, size]) => ({

@@ -14,8 +14,6 @@ interface Connection {
 const OPEN_FRAME =
   '0{"sid":"E","upgrades":[],"pingInterval":25000,"pingTimeout":20000,"maxPayload":1000000}';
 
-export type SocketServer = ReturnType<typeof createSocketServer>;
-
 /** An in-memory WebSocket server that speaks Socket.IO's frames and emits events on demand. */
 export function createSocketServer() {
   const connections = new Set<Connection>();

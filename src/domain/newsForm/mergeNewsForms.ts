@@ -60,11 +60,13 @@ function isConflicting({ base, local, remote }: Versions<string>): boolean {
 
 /** The server has deleted the files that the remote side removed, so they cannot be kept. */
 function mergeFiles<File extends { id: string }>(versions: Versions<File[]>): File[] {
-  const contains = (files: File[], { id }: File): boolean => files.some(file => file.id === id);
+  const containsFile = (files: File[], { id }: File): boolean => files.some(file => file.id === id);
   const { base, remote } = versions;
   const keptFiles = mergeValue(versions).filter(
-    file => contains(remote, file) || isLocalFile(file),
+    file => containsFile(remote, file) || isLocalFile(file),
   );
-  const addedFiles = remote.filter(file => !contains(base, file) && !contains(keptFiles, file));
+  const addedFiles = remote.filter(
+    file => !containsFile(base, file) && !containsFile(keptFiles, file),
+  );
   return [...keptFiles, ...addedFiles];
 }

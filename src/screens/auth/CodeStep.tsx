@@ -3,7 +3,6 @@ import { Trans, useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { CodeInput } from '../../components/Form/CodeInput';
 import { FormScreen } from '../../components/Form/FormScreen';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
@@ -13,6 +12,7 @@ import { useContainer } from '../../hooks/useContainer';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { isTemporary, toApiError } from '../../services/api/ApiError';
 import { fonts } from '../../theme';
+import { CodeInput } from './CodeInput';
 import { ResendCode } from './ResendCode';
 import { StepIntro } from './StepIntro';
 

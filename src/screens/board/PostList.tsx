@@ -3,12 +3,12 @@ import { useCallback, type ReactElement, type ReactNode, type Ref } from 'react'
 import { StyleSheet, type ScrollViewProps } from 'react-native';
 
 import { PagedList } from '../../components/PagedList';
-import { PostCard } from '../../components/Post/PostCard';
-import { PostListSkeleton } from '../../components/Post/PostListSkeleton';
 import { encodePostQuery, type PostQuery } from '../../domain/postQuery';
 import { useContainer } from '../../hooks/useContainer';
 import type { PagedListState } from '../../stores/collection/pagedList';
 import { spacing } from '../../theme';
+import { PostCard } from './PostCard';
+import { PostListSkeleton } from './PostListSkeleton';
 import { PostsOfflineBanner } from './PostsOfflineBanner';
 
 /** Lets the last card scroll clear of the floating button and the home bar. */

@@ -52,7 +52,7 @@ export function LocationField({ draft }: { draft: Draft }): ReactElement {
     return locatePin();
   }
 
-  const openMap = (): void => navigation.navigate('PlacePin');
+  const openMap = (): void => navigation.navigate('PinPicker');
   const fallback = t(pin ? 'compose.location.keepsPin' : 'compose.location.usesCentre');
 
   return (

@@ -4,15 +4,14 @@ import { useStore } from 'zustand';
 
 import { ChipRow } from '../../components/ChipRow';
 import { useContainer } from '../../hooks/useContainer';
-import { useVillageNames } from '../../hooks/useVillageNames';
+import { useOwnVillageName } from '../../hooks/useOwnVillageName';
 
 /** Switches between the resident's village and all. Renders nothing until a village is chosen. */
 export function VillageFilter(): ReactElement | null {
   const { t } = useTranslation();
-  const { news, settings } = useContainer();
-  const villageId = useStore(settings, state => state.villageId);
+  const { news } = useContainer();
   const showsAllVillages = useStore(news.store, state => state.showsAllVillages);
-  const villageName = useVillageNames(villageId ? [villageId] : []);
+  const villageName = useOwnVillageName();
 
   if (!villageName) {
     return null;

@@ -9,23 +9,21 @@ import { FormScreen } from '../../components/Form/FormScreen';
 import { TextField } from '../../components/Form/TextField';
 import { useSubmit } from '../../components/Form/useSubmit';
 import { useZodForm } from '../../components/Form/useZodForm';
+import { useCloseWithToast } from '../../hooks/useCloseWithToast';
 import { useContainer } from '../../hooks/useContainer';
-import type { ScreenProps } from '../../navigation/types';
 import { zUserUpdate } from '../../services/api/generated/zod.gen';
 
 const displayNameSchema = zUserUpdate.shape.displayName.unwrap();
 const formSchema = z.object({ displayName: z.string().trim().pipe(displayNameSchema) });
 
-export function EditNameScreen({ navigation }: ScreenProps<'EditName'>): ReactElement {
+export function EditNameScreen(): ReactElement {
   const { t } = useTranslation();
-  const { account, session, toasts } = useContainer();
+  const { account, session } = useContainer();
+  const closeWithToast = useCloseWithToast();
   const form = useZodForm(formSchema, { displayName: session.getState().user?.displayName ?? '' });
   const { submit, isSubmitting, error } = useSubmit(form, async update => {
     await account.updateUser(update);
-    toasts.getState().showSuccess(t('profile.name.saved'));
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeWithToast(t('profile.name.saved'));
   });
 
   return (

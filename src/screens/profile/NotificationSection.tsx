@@ -10,7 +10,7 @@ import { useContainer } from '../../hooks/useContainer';
 import { selectIsEditor } from '../../stores/createSessionStore';
 import { selectActiveTopics } from '../../stores/notifications/createPreferenceStore';
 import { DigestRow } from './DigestRow';
-import { ReminderRow } from './ReminderRow';
+import { ReminderTimeRow } from './ReminderTimeRow';
 
 export function NotificationSection(): ReactElement {
   const { t } = useTranslation();
@@ -41,7 +41,7 @@ export function NotificationSection(): ReactElement {
           value={topics.includes('waste')}
           onChange={isEnabled => setTopicEnabled('waste', isEnabled)}
         />
-        {topics.includes('waste') && <ReminderRow />}
+        {topics.includes('waste') && <ReminderTimeRow />}
         <SwitchRow
           icon="message-reply-text-outline"
           tone="blue"

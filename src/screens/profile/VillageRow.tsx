@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../components/ListRow';
-import { useOwnVillageName } from './useOwnVillageName';
+import { useOwnVillageName } from '../../hooks/useOwnVillageName';
 import { VillageSheet } from './VillageSheet';
 
 export function VillageRow(): ReactElement {

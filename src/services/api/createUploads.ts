@@ -66,9 +66,9 @@ function serializeParts(body: unknown): FormData {
 function withStallTimeout(send: AxiosAdapter, timeoutMs = REQUEST_TIMEOUT_MS): AxiosAdapter {
   return async config => {
     const controller = new AbortController();
-    const abort = (): void => controller.abort();
-    let timer = setTimeout(abort, timeoutMs);
-    config.signal?.addEventListener?.('abort', abort);
+    const abortUpload = (): void => controller.abort();
+    let timer = setTimeout(abortUpload, timeoutMs);
+    config.signal?.addEventListener?.('abort', abortUpload);
 
     try {
       return await send({
@@ -77,7 +77,7 @@ function withStallTimeout(send: AxiosAdapter, timeoutMs = REQUEST_TIMEOUT_MS): A
         signal: controller.signal,
         onUploadProgress(event) {
           clearTimeout(timer);
-          timer = setTimeout(abort, timeoutMs);
+          timer = setTimeout(abortUpload, timeoutMs);
           config.onUploadProgress?.(event);
         },
       });
@@ -88,7 +88,7 @@ function withStallTimeout(send: AxiosAdapter, timeoutMs = REQUEST_TIMEOUT_MS): A
       throw new AxiosError(message, code, config, undefined, response);
     } finally {
       clearTimeout(timer);
-      config.signal?.removeEventListener?.('abort', abort);
+      config.signal?.removeEventListener?.('abort', abortUpload);
     }
   };
 }

@@ -5,14 +5,14 @@ import { createPersistence } from './createPersistence';
 
 const format = { version: 1, schema: z.string() };
 
-function setUp() {
+function setUpPersistence() {
   const storage = createFakeStorage();
   const onWriteError = jest.fn();
   return { storage, onWriteError, persistence: createPersistence(storage, onWriteError) };
 }
 
 it('writes the changes of one tick in one transaction', async () => {
-  const { storage, persistence } = setUp();
+  const { storage, persistence } = setUpPersistence();
   persistence.write('a', format, 'first');
   persistence.write('b', format, 'second');
   await persistence.flush();
@@ -24,7 +24,7 @@ it.each([
   ['another version', '{"version":2,"value":"text"}'],
   ['another shape', '{"version":1,"value":5}'],
 ])('drops a cached value with %s and keeps the others', async (_, text) => {
-  const { storage, persistence } = setUp();
+  const { storage, persistence } = setUpPersistence();
   storage.values.set('items/bad', text).set('items/good', '{"version":1,"value":"text"}');
   expect(await persistence.readAll('items/', format)).toEqual({ good: 'text' });
   await persistence.flush();
@@ -32,7 +32,7 @@ it.each([
 });
 
 it('reports a failed write and repeats it with the next one', async () => {
-  const { storage, persistence, onWriteError } = setUp();
+  const { storage, persistence, onWriteError } = setUpPersistence();
   storage.setMany.mockRejectedValueOnce(new Error('The disk is full'));
   persistence.write('draft', format, 'text');
   await persistence.flush();

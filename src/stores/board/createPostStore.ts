@@ -6,7 +6,12 @@ import type { Post, PostPage } from '../../services/api/generated';
 import { createCollection, type Collection } from '../collection/createCollection';
 import type { Core } from '../createCore';
 import { createChangeLog, type PostChange } from './createChangeLog';
-import { CACHED_FEED_LENGTH, dropOtherSearches, placePost, removePrivateData } from './postLists';
+import {
+  CACHED_FEED_LENGTH,
+  dropOtherSearches,
+  updateListMembership,
+  removePrivateData,
+} from './postLists';
 
 export interface PostState extends Collection<Post, PostQuery> {
   /** Undefined until the list of own posts has been loaded. */
@@ -56,7 +61,7 @@ export function createPostStore({ api, clock, lifecycle, session }: Core): PostS
     function updateLists(postId: string): void {
       const post = get().items[postId];
       if (post) {
-        set({ lists: placePost(get(), post, session.getState().user?.id) });
+        set({ lists: updateListMembership(get(), post, session.getState().user?.id) });
       }
     }
 

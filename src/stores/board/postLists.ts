@@ -70,7 +70,11 @@ function insertPost(
 }
 
 /** Adds `post` to the loaded lists that it belongs to, and removes it from the others. */
-export function placePost({ items, lists }: Posts, post: Post, userId?: string): Posts['lists'] {
+export function updateListMembership(
+  { items, lists }: Posts,
+  post: Post,
+  userId?: string,
+): Posts['lists'] {
   function updateList(list: PagedListState, query: PostQuery): PagedListState {
     if (!matchesPostQuery(post, query, userId)) {
       return removeIds(list, new Set([post.id]));

@@ -15,7 +15,7 @@ const buildLetterPage = (ids: string, nextCursor: string | null = null): Page =>
     nextCursor,
   );
 
-function setUp(revalidatedCount = 0) {
+function setUpCollection(revalidatedCount = 0) {
   const fetchPage = jest.fn<Promise<Page>, unknown[]>();
   const store = createStore<Collection<Item, string>>((set, get) =>
     createCollection<Item, string>(set, get, {
@@ -39,8 +39,8 @@ function setUp(revalidatedCount = 0) {
   };
 }
 
-async function setUpLoaded(revalidatedCount?: number) {
-  const context = setUp(revalidatedCount);
+async function setUpLoadedCollection(revalidatedCount?: number) {
+  const context = setUpCollection(revalidatedCount);
   context.queuePages(buildLetterPage('bcd', '1'), buildLetterPage('efg', '2'));
   await context.refresh();
   await context.loadMore();
@@ -48,21 +48,21 @@ async function setUpLoaded(revalidatedCount?: number) {
 }
 
 it('lists an item once when pages overlap', async () => {
-  const { queuePages, loadMore, getIds } = await setUpLoaded();
+  const { queuePages, loadMore, getIds } = await setUpLoadedCollection();
   queuePages(buildLetterPage('ghi'));
   await loadMore();
   expect(getIds()).toBe('bcdefghi');
 });
 
 it('keeps the later pages on screen through a refresh', async () => {
-  const { queuePages, refresh, getIds } = await setUpLoaded();
+  const { queuePages, refresh, getIds } = await setUpLoadedCollection();
   queuePages(buildLetterPage('abc', '1'));
   await refresh();
   expect(getIds()).toBe('abcdefg');
 });
 
 it('pages past the kept items after a refresh', async () => {
-  const { queuePages, refresh, loadMore, getIds } = await setUpLoaded();
+  const { queuePages, refresh, loadMore, getIds } = await setUpLoadedCollection();
   queuePages(buildLetterPage('abc', '1'), buildLetterPage('def', '2'), buildLetterPage('ghi'));
   await refresh();
   await loadMore();
@@ -70,14 +70,14 @@ it('pages past the kept items after a refresh', async () => {
 });
 
 it('drops a deleted item from a later page when it revalidates', async () => {
-  const { queuePages, refresh, getIds } = await setUpLoaded(100);
+  const { queuePages, refresh, getIds } = await setUpLoadedCollection(100);
   queuePages(buildLetterPage('bcd', '1'), buildLetterPage('egh', '2'));
   await refresh();
   expect(getIds()).toBe('bcdegh');
 });
 
 it('ignores the late response of a replaced request', async () => {
-  const { queuePages, refresh, getIds } = setUp();
+  const { queuePages, refresh, getIds } = setUpCollection();
   const latePage = createDeferred<Page>();
   queuePages(latePage.promise, buildLetterPage('b'));
   const firstRefresh = refresh();
@@ -88,7 +88,7 @@ it('ignores the late response of a replaced request', async () => {
 });
 
 it('does not bring back an item that was removed while its page was in flight', async () => {
-  const { queuePages, refresh, removeItems, getIds } = setUp();
+  const { queuePages, refresh, removeItems, getIds } = setUpCollection();
   queuePages(buildLetterPage('ab'));
   const pendingRefresh = refresh();
   removeItems(['a']);
@@ -97,14 +97,14 @@ it('does not bring back an item that was removed while its page was in flight', 
 });
 
 it('keeps the list when a refresh fails', async () => {
-  const { fetchPage, refresh, getIds } = await setUpLoaded();
+  const { fetchPage, refresh, getIds } = await setUpLoadedCollection();
   fetchPage.mockRejectedValueOnce(new Error('Network Error'));
   await refresh();
   expect(getIds()).toBe('bcdefg');
 });
 
 it('keeps the reference of an unchanged item', async () => {
-  const { store, queuePages, refresh } = await setUpLoaded();
+  const { store, queuePages, refresh } = await setUpLoadedCollection();
   const expected = store.getState().items.b;
   queuePages(buildLetterPage('abc', '1'));
   await refresh();

@@ -23,7 +23,7 @@ export const unloadedList: PagedListState = {
   activity: 'idle',
 };
 
-/** Puts a page after the confirmed ids, in the place of the unconfirmed ids that it covers. */
+/** Appends a page to the confirmed ids, replacing the unconfirmed ids that it covers. */
 export function mergePage(
   list: PagedListState,
   pageIds: string[],

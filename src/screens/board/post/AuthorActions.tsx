@@ -6,10 +6,11 @@ import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { isWithdrawnOnDelete, isWithinEditWindow } from '../../../domain/posts';
+import { useCloseWithToast } from '../../../hooks/useCloseWithToast';
 import { useContainer } from '../../../hooks/useContainer';
+import { useSheetAction } from '../../../hooks/useSheetAction';
 import { useTime } from '../../../hooks/useTime';
 import type { Post } from '../../../services/api/generated';
-import { useSheetAction } from '../../../hooks/useSheetAction';
 
 export function AuthorActions({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
@@ -44,15 +45,12 @@ export function AuthorActions({ post }: { post: Post }): ReactElement {
 
 function DeleteSheet({ post, onClose }: { post: Post; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { board, toasts } = useContainer();
+  const { board } = useContainer();
+  const closeWithToast = useCloseWithToast();
   const outcome = isWithdrawnOnDelete(post) ? 'withdraw' : 'delete';
   const deletion = useSheetAction(async () => {
     await board.deletePost(post);
-    toasts.getState().showSuccess(t(`post.${outcome}.done`));
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeWithToast(t(`post.${outcome}.done`));
   });
 
   return (

@@ -8,7 +8,6 @@ import { Notice } from '../../../components/Notice';
 import { OfflineBanner } from '../../../components/OfflineBanner';
 import { CategoryBadge } from '../../../components/Post/CategoryBadge';
 import { PostByline } from '../../../components/Post/PostByline';
-import { ReportTimeline } from '../../../components/Post/ReportTimeline';
 import { ScreenContent } from '../../../components/ScreenContent';
 import { acceptsReactions, isAuthor } from '../../../domain/posts';
 import { useContainer } from '../../../hooks/useContainer';
@@ -26,6 +25,7 @@ import { PostLocation } from './PostLocation';
 import { PostPhoto } from './PostPhoto';
 import { PostVideo } from './PostVideo';
 import { ReaderActions } from './ReaderActions';
+import { ReportTimeline } from './ReportTimeline';
 
 export function PostContent({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();

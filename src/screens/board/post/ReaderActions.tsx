@@ -6,11 +6,12 @@ import { StyleSheet, View } from 'react-native';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { TextButton } from '../../../components/TextButton';
 import { isAuthor } from '../../../domain/posts';
+import { useCloseWithToast } from '../../../hooks/useCloseWithToast';
 import { useContainer } from '../../../hooks/useContainer';
 import { useRequireSignIn } from '../../../hooks/useRequireSignIn';
+import { useSheetAction } from '../../../hooks/useSheetAction';
 import type { MutedUser, Post } from '../../../services/api/generated';
 import { spacing } from '../../../theme';
-import { useSheetAction } from '../../../hooks/useSheetAction';
 
 /** What a resident can do about another's post. */
 export function ReaderActions({ post }: { post: Post }): ReactElement {
@@ -52,15 +53,12 @@ export function ReaderActions({ post }: { post: Post }): ReactElement {
 
 function MuteSheet({ author, onClose }: { author: MutedUser; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { board, toasts } = useContainer();
+  const { board } = useContainer();
+  const closeWithToast = useCloseWithToast();
   const name = author.displayName;
   const muting = useSheetAction(async () => {
     await board.muteAuthor(author.id);
-    toasts.getState().showSuccess(t('post.mute.done', { name }));
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeWithToast(t('post.mute.done', { name }));
   });
 
   return (

@@ -10,9 +10,9 @@ import { wasteStyles } from '../../../components/wasteStyles';
 import { countDays } from '../../../domain/wallClock';
 import type { CollectionDay } from '../../../domain/waste';
 import { useTime } from '../../../hooks/useTime';
-import { useWasteReminderTime } from '../../../hooks/useWasteReminderTime';
 import { spacing } from '../../../theme';
 import { useWallClock } from '../useWallClock';
+import { useWasteReminderTime } from '../useWasteReminderTime';
 import { useWasteCalendar } from '../waste/useWasteCalendar';
 
 /** The next collection in the resident's village, or an invitation to choose the village. */

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SwitchRow } from '../../../components/SwitchRow';
 import { useContainer } from '../../../hooks/useContainer';
-import { useWasteReminderTime } from '../../../hooks/useWasteReminderTime';
+import { useWasteReminderTime } from '../useWasteReminderTime';
 
 export function ReminderRow(): ReactElement {
   const { t } = useTranslation();

@@ -11,6 +11,7 @@ import { TextField } from '../../../components/Form/TextField';
 import { useSubmit } from '../../../components/Form/useSubmit';
 import { useZodForm } from '../../../components/Form/useZodForm';
 import { IconButton } from '../../../components/IconButton';
+import { useCloseWithToast } from '../../../hooks/useCloseWithToast';
 import { useContainer } from '../../../hooks/useContainer';
 import type { ScreenProps } from '../../../navigation/types';
 import {
@@ -18,7 +19,6 @@ import {
   zCategoryIcon,
   zCategoryInput,
 } from '../../../services/api/generated/zod.gen';
-import { useFinishEditing } from '../portal/useFinishEditing';
 import { DeleteCategorySheet } from './DeleteCategorySheet';
 import { IconGrid } from './IconGrid';
 
@@ -33,7 +33,7 @@ export function CategoryEditorScreen({ route }: ScreenProps<'CategoryEditor'>): 
   const { category } = route.params;
   const { t } = useTranslation();
   const { portalEditing } = useContainer();
-  const finishEditing = useFinishEditing();
+  const closeWithToast = useCloseWithToast();
   const [isDeleting, setIsDeleting] = useState(false);
 
   const form = useZodForm(categorySchema, {
@@ -46,7 +46,7 @@ export function CategoryEditorScreen({ route }: ScreenProps<'CategoryEditor'>): 
   const color = useController({ control, name: 'color' }).field;
   const { submit, isSubmitting, error } = useSubmit(form, async input => {
     await portalEditing.saveCategory(category?.id, input);
-    finishEditing(t('directoryEditor.categories.saved'));
+    closeWithToast(t('directoryEditor.categories.saved'));
   });
 
   return (
@@ -104,7 +104,7 @@ export function CategoryEditorScreen({ route }: ScreenProps<'CategoryEditor'>): 
       {category && isDeleting && (
         <DeleteCategorySheet
           category={category}
-          onDeleted={() => finishEditing(t('directoryEditor.categories.deleted'))}
+          onDeleted={() => closeWithToast(t('directoryEditor.categories.deleted'))}
           onClose={() => setIsDeleting(false)}
         />
       )}

@@ -11,9 +11,9 @@ import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
 import { moveId, sortCategories } from '../../../domain/categoryOrder';
 import { useAction } from '../../../hooks/useAction';
+import { useCloseWithToast } from '../../../hooks/useCloseWithToast';
 import { useContainer } from '../../../hooks/useContainer';
 import { useTheme } from '../../../theme';
-import { useFinishEditing } from '../portal/useFinishEditing';
 import { useFullDirectory } from '../portal/useFullDirectory';
 
 export function CategoryOrderScreen(): ReactElement {
@@ -21,7 +21,7 @@ export function CategoryOrderScreen(): ReactElement {
   const { isLargeText } = useTheme();
   const { portalEditing } = useContainer();
   const { categories } = useFullDirectory();
-  const finishEditing = useFinishEditing();
+  const closeWithToast = useCloseWithToast();
   const [editedIds, setEditedIds] = useState<string[]>([]);
 
   const sortedCategories = sortCategories(categories, editedIds);
@@ -29,7 +29,7 @@ export function CategoryOrderScreen(): ReactElement {
   const isDirty = ids.some((id, index) => id !== categories[index]?.id);
   const { run: save, isRunning } = useAction(async () => {
     await portalEditing.setCategoryOrder(ids);
-    finishEditing(t('directoryEditor.categories.orderSaved'));
+    closeWithToast(t('directoryEditor.categories.orderSaved'));
   });
 
   return (

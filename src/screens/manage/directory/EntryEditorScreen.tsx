@@ -11,12 +11,12 @@ import { useSubmit } from '../../../components/Form/useSubmit';
 import { useZodForm } from '../../../components/Form/useZodForm';
 import { IconButton } from '../../../components/IconButton';
 import { createEntrySchema, toEntryFormValues } from '../../../domain/entryForm';
+import { useCloseWithToast } from '../../../hooks/useCloseWithToast';
 import { useContainer } from '../../../hooks/useContainer';
 import { useSheetAction } from '../../../hooks/useSheetAction';
 import { useTime } from '../../../hooks/useTime';
 import type { ScreenProps } from '../../../navigation/types';
 import { zDirectoryEntryInput } from '../../../services/api/generated/zod.gen';
-import { useFinishEditing } from '../portal/useFinishEditing';
 import { CategoryField } from './fields/CategoryField';
 import { ClosedPeriodFields } from './fields/ClosedPeriodFields';
 import { ContactFields } from './fields/ContactFields';
@@ -31,7 +31,7 @@ export function EntryEditorScreen({ route }: ScreenProps<'EntryEditor'>): ReactE
   const { t } = useTranslation();
   const { timeZone } = useTime();
   const { portalEditing } = useContainer();
-  const finishEditing = useFinishEditing();
+  const closeWithToast = useCloseWithToast();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
   const form = useZodForm(
@@ -41,11 +41,11 @@ export function EntryEditorScreen({ route }: ScreenProps<'EntryEditor'>): ReactE
   const { control, formState } = form;
   const { submit, isSubmitting, error } = useSubmit(form, async input => {
     await portalEditing.saveEntry(entry?.id, input);
-    finishEditing(t('directoryEditor.entry.saved'));
+    closeWithToast(t('directoryEditor.entry.saved'));
   });
   const deletion = useSheetAction(async (id: string) => {
     await portalEditing.deleteEntry(id);
-    finishEditing(t('directoryEditor.entry.deleted'));
+    closeWithToast(t('directoryEditor.entry.deleted'));
   });
 
   return (

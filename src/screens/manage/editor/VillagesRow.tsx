@@ -9,6 +9,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
 import { useMunicipality } from '../../../hooks/useMunicipality';
 import { useVillageNames } from '../../../hooks/useVillageNames';
+import { setIncluded } from '../../../utils/setIncluded';
 import type { NewsControl } from './useDraftForm';
 
 export function VillagesRow({ control }: { control: NewsControl }): ReactElement {
@@ -20,7 +21,7 @@ export function VillagesRow({ control }: { control: NewsControl }): ReactElement
   const closeSheet = (): void => setIsChoosing(false);
 
   function selectVillage(id: string, isSelected: boolean): void {
-    onChange(isSelected ? [...villageIds, id].sort() : villageIds.filter(other => other !== id));
+    onChange(setIncluded(villageIds, id, isSelected).sort());
   }
 
   return (

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Card } from '../../components/Card';
+import { THUMBNAIL_ASPECT_RATIO } from '../../components/Post/PostThumbnail';
+import { Skeleton, SkeletonBlock, SkeletonLine } from '../../components/Skeleton';
 import { radii, spacing } from '../../theme';
-import { Card } from '../Card';
-import { Skeleton, SkeletonBlock, SkeletonLine } from '../Skeleton';
-import { THUMBNAIL_ASPECT_RATIO } from './PostThumbnail';
 
 export function PostListSkeleton(): ReactElement {
   return (

@@ -4,11 +4,11 @@ import { useStore } from 'zustand';
 
 import { ListRow } from '../../components/ListRow';
 import { useContainer } from '../../hooks/useContainer';
-import { useOwnVillageName } from './useOwnVillageName';
+import { useOwnVillageName } from '../../hooks/useOwnVillageName';
 import { VillageSheet } from './VillageSheet';
 
 /** The time of the waste reminders. Until a village is chosen, it asks for one instead. */
-export function ReminderRow(): ReactElement {
+export function ReminderTimeRow(): ReactElement {
   const { t, i18n } = useTranslation();
   const { adapters, notifications } = useContainer();
   const { DatePicker } = adapters.components;

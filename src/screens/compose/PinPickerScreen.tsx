@@ -15,7 +15,7 @@ import { useDraft } from './useDraft';
 import { usePinPosition } from './usePinPosition';
 
 /** Each move is saved to the draft at once, so going back loses nothing. */
-export function PlacePinScreen({ navigation }: ScreenProps<'PlacePin'>): ReactElement {
+export function PinPickerScreen({ navigation }: ScreenProps<'PinPicker'>): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { adapters, compose } = useContainer();
@@ -27,7 +27,7 @@ export function PlacePinScreen({ navigation }: ScreenProps<'PlacePin'>): ReactEl
   const [center] = useState(position);
 
   return (
-    <Screen testID="place-pin" background="surface">
+    <Screen testID="pin-picker" background="surface">
       <ScreenHeader title={t('compose.location.label')} />
       <Map
         isInteractive

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
-import { selectWasteReminderTime } from '../stores/notifications/createPreferenceStore';
-import { useContainer } from './useContainer';
+import { useContainer } from '../../hooks/useContainer';
+import { selectWasteReminderTime } from '../../stores/notifications/createPreferenceStore';
 
 /** `HH:MM` on the evening before a collection, or undefined while reminders are off. */
 export function useWasteReminderTime(): string | undefined {

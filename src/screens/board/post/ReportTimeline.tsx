@@ -2,16 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useTime } from '../../hooks/useTime';
-import type { Report, ReportHistoryEntry } from '../../services/api/generated';
-import { createStyles, radii, spacing, useTheme } from '../../theme';
-import { Card } from '../Card';
-import { Icon } from '../Icon';
-import { IconCircle } from '../IconCircle';
-import { LinkedText } from '../LinkedText';
-import { Text } from '../Text';
-import { statusStyles } from './postStyles';
-import { useOpenLink } from '../../hooks/useOpenLink';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { IconCircle } from '../../../components/IconCircle';
+import { LinkedText } from '../../../components/LinkedText';
+import { statusStyles } from '../../../components/Post/postStyles';
+import { Text } from '../../../components/Text';
+import { useOpenLink } from '../../../hooks/useOpenLink';
+import { useTime } from '../../../hooks/useTime';
+import type { Report, ReportHistoryEntry } from '../../../services/api/generated';
+import { createStyles, radii, spacing, useTheme } from '../../../theme';
 
 const MARKER_SIZE = 30;
 

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
-import { useContainer } from '../../hooks/useContainer';
-import { useVillageNames } from '../../hooks/useVillageNames';
+import { useContainer } from './useContainer';
+import { useVillageNames } from './useVillageNames';
 
 /** Empty until the resident has chosen a village. */
 export function useOwnVillageName(): string {

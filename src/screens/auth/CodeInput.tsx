@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { Field } from '../../components/Form/Field';
+import { InputFrame } from '../../components/Form/InputFrame';
+import { Text } from '../../components/Text';
 import { spacing } from '../../theme';
-import { Text } from '../Text';
-import { Field } from './Field';
-import { InputFrame } from './InputFrame';
 
 interface CodeInputProps {
   label: string;

@@ -4,17 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { Card } from '../../components/Card';
+import { CategoryBadge } from '../../components/Post/CategoryBadge';
+import { HeartButton } from '../../components/Post/HeartButton';
+import { PostByline } from '../../components/Post/PostByline';
+import { PostThumbnail } from '../../components/Post/PostThumbnail';
+import { StatusBadge } from '../../components/Post/StatusBadge';
+import { Text } from '../../components/Text';
 import { acceptsReactions } from '../../domain/posts';
 import { useContainer } from '../../hooks/useContainer';
 import { useTime } from '../../hooks/useTime';
 import { sizes, spacing } from '../../theme';
-import { Card } from '../Card';
-import { Text } from '../Text';
-import { CategoryBadge } from './CategoryBadge';
-import { HeartButton } from './HeartButton';
-import { PostByline } from './PostByline';
-import { PostThumbnail } from './PostThumbnail';
-import { StatusBadge } from './StatusBadge';
 
 /** Selects its own post, so that a change to one post renders one card. */
 export const PostCard = memo(function PostCard({ id }: { id: string }): ReactElement | null {

@@ -93,7 +93,7 @@ function hasConflict(first: Label, second: Label): boolean {
 }
 
 /** Places the labels of a whole zoom level at once, so that they continue across tile edges. */
-export function placeLabels(
+export function layOutLabels(
   shapes: ProjectedShape[],
   zoom: number,
   measureText: MeasureText,

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useContainer } from '../../../hooks/useContainer';
+import { useContainer } from './useContainer';
 
 /** Returns a function that confirms a write with a toast, and closes the screen if still open. */
-export function useFinishEditing(): (message: string) => void {
+export function useCloseWithToast(): (message: string) => void {
   const navigation = useNavigation();
   const { toasts } = useContainer();
 
