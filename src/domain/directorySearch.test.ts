@@ -10,6 +10,8 @@ const searchDirectory = createDirectorySearch(
     buildEntry({ name: 'Bäckerei Müller', address: 'Hauptstraße 2' }),
     buildEntry({ name: 'Old Mill Café' }),
     buildEntry({ name: 'Dr Novak', categoryId: health.id }),
+    buildEntry({ name: 'Praxis Weber', description: 'Ihre Hausärztin im Ort.' }),
+    buildEntry({ name: 'Bauamt' }),
   ],
 );
 
@@ -27,6 +29,8 @@ it.each([
   ['a description', 'groceries', 'Village shop'],
   ['an address', 'school lane', 'Bakery Sun'],
   ['a category title', 'health', 'Dr Novak'],
+  ['the end of a compound name', 'amt', 'Bauamt'],
+  ['a part of a compound word in a description', 'arzt', 'Praxis Weber'],
 ])('finds an entry by %s', (_, text, expected) => {
   expect(findNames(text)[0]).toBe(expected);
 });
