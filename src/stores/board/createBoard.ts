@@ -47,7 +47,7 @@ export function createBoard(core: Core): Board {
     void thumbnails.getState().sync();
   }
 
-  function needsRefresh(query: PostQuery, latestPostAt: string | undefined): boolean {
+  function needsRefresh(query: PostQuery, latestPostAt?: string): boolean {
     const { activity, syncedAt } = posts.getState().getList(query);
     return (
       activity === 'idle' &&
@@ -71,6 +71,22 @@ export function createBoard(core: Core): Board {
       }
     }
   }
+
+  /** Makes the feed and the similar reports available offline before the Board has been opened. */
+  async function prefetchLists(): Promise<void> {
+    for (const query of [{ source: 'feed' } as const, openReportsQuery]) {
+      if (needsRefresh(query)) {
+        await posts.getState().refresh(query);
+      }
+    }
+  }
+
+  // In the foreground, thumbnails would compete with the news for the connection.
+  lifecycle.sync.subscribe(prefetchLists);
+  lifecycle.backgroundSync.subscribe(async () => {
+    await prefetchLists();
+    await thumbnails.getState().sync();
+  });
 
   return {
     ...stores,

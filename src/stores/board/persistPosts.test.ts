@@ -4,7 +4,7 @@ import { buildPage } from '../../../test/builders/buildPage';
 import { buildPost } from '../../../test/builders/post';
 import { createPhone, type Phone } from '../../../test/createPhone';
 import { launchWithPosts, serveBoard } from '../../../test/serveBoard';
-import { ownPostsQuery } from '../../domain/postQuery';
+import { openReportsQuery, ownPostsQuery } from '../../domain/postQuery';
 import { getCacheLimit, listPosts } from './postLists';
 
 const feedQuery = { source: 'feed' } as const;
@@ -25,6 +25,22 @@ it('has the feed after a restart without a connection', async () => {
   await launchWithPosts(phone, expected);
 
   const actual = listPosts(await restartOffline(phone), feedQuery);
+
+  expect(actual).toEqual(expected);
+});
+
+it.each([
+  ['the feed', feedQuery],
+  ['the open reports', openReportsQuery],
+])('stores %s before the Board has been opened', async (_, query) => {
+  const phone = createPhone();
+  const expected = [buildPost({ category: 'defect' })];
+  phone.server.on('GET /posts', buildPage(expected));
+  phone.server.on('GET /reports/open', buildPage(expected));
+  const { board } = await phone.launch();
+  await waitFor(() => expect(board.posts.getState().getList(query).syncedAt).toBeDefined());
+
+  const actual = listPosts(await restartOffline(phone), query);
 
   expect(actual).toEqual(expected);
 });
