@@ -227,6 +227,16 @@ test.describe('signed in', () => {
     await expect(app.page.getByTestId('board').getByText(jobText)).toBeVisible();
   });
 
+  test('the Board reminds the resident of an unsent draft', async ({ app }) => {
+    await openForm(app, 'jobs');
+    await enterMessage(app, jobText);
+    await pressButton(app, 'Close');
+
+    await pressButton(app, 'Continue draft');
+
+    await expect(app.getByRole('textbox')).toHaveValue(jobText);
+  });
+
   test('a discarded draft leads back to the topics', async ({ app }) => {
     await openForm(app, 'jobs');
     await enterMessage(app, jobText);

@@ -87,6 +87,7 @@ export const compose: typeof english = {
     showMore: 'Mehr anzeigen',
   },
   draft: {
+    resume: 'Entwurf fortsetzen',
     resumed: 'Sie setzen Ihren gespeicherten Entwurf fort.',
     discard: 'Entwurf verwerfen',
     discardTitle: 'Diesen Entwurf verwerfen?',

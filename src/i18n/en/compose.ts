@@ -82,6 +82,7 @@ export const compose = {
     showMore: 'Show more',
   },
   draft: {
+    resume: 'Continue draft',
     resumed: 'You are continuing your saved draft.',
     discard: 'Discard draft',
     discardTitle: 'Discard this draft?',
