@@ -8,7 +8,7 @@ import {
 import { getButton } from './support/manage';
 import { expect, test } from './support/test';
 
-test('acceptance check 11: a resident finds the bakery that the maintainer created', async ({
+test('a search finds the bakery that the maintainer created, open during its hours', async ({
   app,
   secondApp,
   data,
