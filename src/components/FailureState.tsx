@@ -4,6 +4,7 @@ import { hasStatus, type ApiError } from '../services/api/ApiError';
 import { ErrorState } from './ErrorState';
 import { NotFoundState } from './NotFoundState';
 import { OfflineState } from './OfflineState';
+import { SignedOutState } from './SignedOutState';
 
 interface FailureStateProps {
   error: ApiError;
@@ -15,6 +16,9 @@ interface FailureStateProps {
 export function FailureState({ error, offlineMessage, onRetry }: FailureStateProps): ReactElement {
   if (error.kind !== 'rejected') {
     return <OfflineState message={offlineMessage} onRetry={onRetry} />;
+  }
+  if (hasStatus(error, 401)) {
+    return <SignedOutState onSignedIn={onRetry} />;
   }
   if (hasStatus(error, 404)) {
     return <NotFoundState />;

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
@@ -24,7 +25,9 @@ export interface SheetProps {
 
 /** It covers toasts, so show a failure inside it with a `Notice`. */
 export function Sheet({ isOpen, ...props }: SheetProps): ReactElement | null {
-  if (!isOpen) {
+  // A modal would also cover a screen that opens above its own, such as sign-in.
+  const isScreenFocused = useIsFocused();
+  if (!isOpen || !isScreenFocused) {
     return null;
   }
   return (

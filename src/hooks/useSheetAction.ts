@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAction } from './useAction';
 import { getErrorMessage } from '../i18n/getErrorMessage';
-import { toApiError } from '../services/api/ApiError';
+import { hasStatus, toApiError } from '../services/api/ApiError';
 
 interface SheetAction<Arguments extends unknown[]> {
   run: (...args: Arguments) => void;
@@ -19,9 +19,14 @@ export function useSheetAction<Arguments extends unknown[]>(
   const [error, setError] = useState<string>();
   const action = useAction(async (...args: Arguments) => {
     setError(undefined);
-    await perform(...args).catch((cause: unknown) =>
-      setError(getErrorMessage(t, toApiError(cause))),
-    );
+    await perform(...args).catch((cause: unknown) => {
+      const failure = toApiError(cause);
+      if (hasStatus(failure, 401)) {
+        // `useAction` opens sign-in.
+        throw cause;
+      }
+      setError(getErrorMessage(t, failure));
+    });
   });
   return { ...action, error };
 }

@@ -5,10 +5,11 @@ import { StatusBar } from 'react-native';
 
 import { useTheme } from '../theme';
 import { createNavigationTheme } from './createNavigationTheme';
+import { listFeatures } from './listFeatures';
 import { TabNavigator } from './TabNavigator';
 import type { RootParamList } from './types';
 import { useDeepLinks } from './useDeepLinks';
-import { useFeatures } from './useFeatures';
+import { useEditorId } from './useEditorId';
 
 const Stack = createNativeStackNavigator<RootParamList>();
 type RootStack = typeof Stack;
@@ -23,7 +24,15 @@ export function RootNavigator({ onReady }: { onReady: () => void }): ReactElemen
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const navigationRef = useNavigationContainerRef<RootParamList>();
-  const screens = useFeatures().flatMap(feature => Object.entries(feature.screens));
+  const editorId = useEditorId(navigationRef);
+  const screens = listFeatures({ isEditor: editorId !== undefined }).flatMap(feature =>
+    Object.entries(feature.screens).map(([name, screen]) => ({
+      ...screen,
+      name,
+      // A change of the key closes the screen, so no editor sees the input of another.
+      navigationKey: feature.isForEditors ? editorId : undefined,
+    })),
+  );
   useDeepLinks(navigationRef);
 
   return (
@@ -36,11 +45,12 @@ export function RootNavigator({ onReady }: { onReady: () => void }): ReactElemen
       <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        {screens.map(([name, { component, options }]) => (
+        {screens.map(({ name, navigationKey, component, options }) => (
           // `FeatureRoutes` has checked each name against its component; `entries` loses the pairing.
           <Stack.Screen
             key={name}
             name={name as keyof RootParamList}
+            navigationKey={navigationKey}
             component={component as ComponentType}
             options={options}
           />

@@ -35,6 +35,6 @@ export interface TabDefinition {
 export interface FeatureRoutes {
   tab?: TabDefinition;
   screens: { [Name in keyof Routes]?: ScreenDefinition<ScreenProps<Name>> };
-  /** The tab and the screens exist only while an editor is signed in. */
+  /** Only an editor has the tab. The screens also outlast an editor's expired session. */
   isForEditors?: boolean;
 }

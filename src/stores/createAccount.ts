@@ -7,6 +7,8 @@ export interface Account {
   requestCode: (email: string) => Promise<void>;
   verifyCode: (email: string, code: string) => Promise<User>;
   updateUser: (update: UserUpdate) => Promise<void>;
+  /** Fetches the signed-in user, whose role and blocked flag change on the server. */
+  reloadUser: () => Promise<void>;
   /** Signs out on this phone even if the server cannot be told. */
   signOut: (request?: SignOutRequest) => Promise<void>;
   deleteAccount: () => Promise<void>;
@@ -19,9 +21,11 @@ export interface Account {
 
 export function createAccount({
   api,
+  i18n,
   lifecycle,
   session,
-}: Pick<Core, 'api' | 'lifecycle' | 'session'>): Account {
+  toasts,
+}: Pick<Core, 'api' | 'i18n' | 'lifecycle' | 'session' | 'toasts'>): Account {
   const { setSession, setUser, endSession } = session.getState();
   let renewal: Promise<string | undefined> | undefined;
 
@@ -43,6 +47,7 @@ export function createAccount({
         throw error;
       }
       if (isSameSession()) {
+        toasts.getState().showInfo(i18n.t('status.sessionExpired'));
         await endSession();
       }
       return undefined;
@@ -54,14 +59,16 @@ export function createAccount({
     await lifecycle.explicitSignOut.emit();
   }
 
-  // The role and the blocked flag change on the server.
-  lifecycle.sync.subscribe(async () => {
+  async function reloadUser(): Promise<void> {
     if (session.getState().user) {
       await setUser((await api.getMe()).data);
     }
-  });
+  }
+
+  lifecycle.sync.subscribe(reloadUser);
 
   return {
+    reloadUser,
     async requestCode(email) {
       await api.requestCode({ body: { email } });
     },

@@ -77,9 +77,10 @@ export function createCore(adapters: PlatformAdapters, options: CoreOptions): Co
     retryDelayMs,
     getLanguage,
     getUserId: () => session.getState().user?.id,
+    reloadUser: () => account.reloadUser(),
     setServerReachable: isServerReachable => connectivity.setState({ isServerReachable }),
   });
-  const account: Account = createAccount({ api, lifecycle, session });
+  const account: Account = createAccount({ api, i18n, lifecycle, session, toasts });
 
   return {
     adapters,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAction } from '../../hooks/useAction';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
-import { toApiError } from '../../services/api/ApiError';
+import { hasStatus, toApiError } from '../../services/api/ApiError';
 
 interface Submission {
   /** Validates and then saves. Ignored while a submission is in progress. */
@@ -24,6 +24,10 @@ export function useSubmit<Input extends FieldValues, Output extends FieldValues>
 
   function showFailure(cause: unknown): void {
     const failure = toApiError(cause);
+    if (hasStatus(failure, 401)) {
+      // `useAction` opens sign-in above the form, which keeps its values.
+      throw cause;
+    }
     const fieldErrors = Object.entries(failure.kind === 'rejected' ? failure.fields : {}).filter(
       ([name]) => get(form.getValues(), name) !== undefined,
     );

@@ -62,6 +62,15 @@ describe('failures', () => {
     expect(server.getRequests(ROUTE)).toHaveLength(1);
   });
 
+  it('reloads the user after a refusal for a block', async () => {
+    const { server, container, session, sendRequest } = await setUp();
+    const expected = { ...session.user, blocked: true };
+    server.on(ROUTE, buildErrorReply(403, 'blocked'));
+    server.on('GET /me', expected);
+    await sendRequest();
+    expect(container.session.getState().user).toEqual(expected);
+  });
+
   it("does not take a captive portal's page for a successful write", async () => {
     const { server, container } = await setUp();
     server.on('DELETE /me', new Reply(200, '<html>Log in</html>', 'text/html; charset=utf-8'));
@@ -94,6 +103,13 @@ describe('an expired access token', () => {
     server.on('POST /auth/refresh', buildErrorReply(401));
     await sendRequest();
     expect(container.session.getState().user).toBeUndefined();
+  });
+
+  it('tells the resident that the session has ended', async () => {
+    const { server, container, sendRequest } = await setUpExpiredToken();
+    server.on('POST /auth/refresh', buildErrorReply(401));
+    await sendRequest();
+    expect(container.toasts.getState().toast?.message).toMatch(/You were signed out/);
   });
 
   it('keeps the session when the refresh gets no answer', async () => {

@@ -24,10 +24,13 @@ interface ApiDependencies {
   getAccessToken: () => string | undefined;
   /** Called on a 401. Resolves to the token to repeat the request with, or undefined if signed out. */
   renewAccessToken: () => Promise<string | undefined>;
+  /** Awaited before a refusal for the user's role or blocked flag is passed on. */
+  reloadUser: () => Promise<void>;
   setServerReachable: (isReachable: boolean) => void;
 }
 
 const GATEWAY_STATUSES = [502, 503, 504];
+const PERMISSION_ERROR_CODES = ['forbidden', 'blocked'];
 
 export function createApi(dependencies: ApiDependencies): BelfryApi {
   const http = axios.create({ timeout: REQUEST_TIMEOUT_MS });
@@ -39,6 +42,7 @@ export function createApi(dependencies: ApiDependencies): BelfryApi {
   addHeaders(http, dependencies);
   rejectHtmlResponses(http);
   reportReachability(http, dependencies);
+  reloadUserOnForbidden(http, dependencies);
   renewTokenOnUnauthorized(http, dependencies);
   retryTransientFailures(http, dependencies);
 
@@ -86,6 +90,16 @@ function reportReachability(http: AxiosInstance, { setServerReachable }: ApiDepe
       throw error;
     },
   );
+}
+
+function reloadUserOnForbidden(http: AxiosInstance, { reloadUser }: ApiDependencies): void {
+  http.interceptors.response.use(undefined, async (cause: AxiosError) => {
+    const error = toApiError(cause);
+    if (error.kind === 'rejected' && PERMISSION_ERROR_CODES.includes(error.code)) {
+      await Promise.allSettled([reloadUser()]);
+    }
+    throw cause;
+  });
 }
 
 function renewTokenOnUnauthorized(http: AxiosInstance, dependencies: ApiDependencies): void {

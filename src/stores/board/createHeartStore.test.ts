@@ -55,6 +55,20 @@ it('keeps a queued heart after a restart', async () => {
   await waitFor(() => expect([...heartedIds]).toEqual([post.id]));
 });
 
+it('sends a queued heart once an expired session is renewed', async () => {
+  const { phone, post, hearts, container } = await launchSignedIn();
+  const { user, endSession, setSession } = container.session.getState();
+  const heartedIds = serveHearts(phone, [post]);
+  phone.setOnline(false);
+  hearts.getState().setHeart(post.id, true);
+  await endSession();
+  phone.setOnline(true);
+
+  await setSession(buildSession({ user }));
+
+  await waitFor(() => expect([...heartedIds]).toEqual([post.id]));
+});
+
 it('never replays a queued heart under another account', async () => {
   const { phone, post, hearts } = await launchSignedIn();
   const heartedIds = serveHearts(phone, [post]);

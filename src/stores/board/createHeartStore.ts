@@ -36,13 +36,11 @@ export function createHeartStore(core: Core, posts: PostStore): HeartStore {
         const request = { path: { id } };
         const { data } = await (hearted ? api.addHeart(request) : api.removeHeart(request));
         if (senderId === getUserId()) {
-          posts
-            .getState()
-            .changePost(id, post => ({
-              ...post,
-              hearted: data.hearted,
-              heartCount: data.heartCount,
-            }));
+          posts.getState().changePost(id, post => ({
+            ...post,
+            hearted: data.hearted,
+            heartCount: data.heartCount,
+          }));
         }
       } catch (cause) {
         const error = toApiError(cause);
@@ -101,7 +99,13 @@ export function createHeartStore(core: Core, posts: PostStore): HeartStore {
   );
   lifecycle.sync.subscribe(store.getState().sendQueue);
   lifecycle.backgroundSync.subscribe(store.getState().sendQueue);
-  lifecycle.signOut.subscribe(() => store.setState({ userId: undefined, pending: {} }));
+  // The queue outlasts an expired session, and is sent once its account has signed in again.
+  session.subscribe(({ user }, previousState) => {
+    if (user && user.id !== previousState.user?.id) {
+      void store.getState().sendQueue();
+    }
+  });
+  lifecycle.explicitSignOut.subscribe(() => store.setState({ userId: undefined, pending: {} }));
 
   return store;
 }

@@ -201,7 +201,7 @@ describe('the list of managed news', () => {
 
   it('is cleared when the role is revoked', async () => {
     const { phone, app, user } = await loadList();
-    phone.server.on('GET /manage/summary', buildErrorReply(403));
+    phone.server.on('GET /manage/summary', buildErrorReply(403, 'forbidden'));
     phone.server.on('GET /me', { ...user, role: 'resident' });
 
     await app.manage.summary.getState().refresh();

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { hasStatus, toApiError, type ApiError } from '../../services/api/ApiError';
+import { toApiError, type ApiError } from '../../services/api/ApiError';
 import type { ManageSummary } from '../../services/api/generated';
 import { createSerialTask } from '../../utils/createSerialTask';
 import type { Core } from '../createCore';
@@ -27,10 +27,6 @@ export function createSummaryStore({
 }: Core): SummaryStore {
   const isEditor = (): boolean => selectIsEditor(session.getState());
 
-  async function reloadUser(): Promise<void> {
-    await session.getState().setUser((await api.getMe()).data);
-  }
-
   const refresh = createSerialTask(async () => {
     if (!isEditor()) {
       return;
@@ -41,11 +37,8 @@ export function createSummaryStore({
         store.setState({ summary, syncedAt: clock.now().toISOString(), error: undefined });
       }
     } catch (cause) {
-      const error = toApiError(cause);
-      store.setState({ error });
-      if (hasStatus(error, 403)) {
-        // The role was revoked; the reloaded user removes the tab.
-        await Promise.allSettled([reloadUser()]);
+      if (isEditor()) {
+        store.setState({ error: toApiError(cause) });
       }
     }
   });
