@@ -6,6 +6,15 @@ it("reads midnight as 00:00 of the zone's next day", () => {
   expect(berlin.toWallClock('2027-01-10T23:00:00Z')).toEqual({ date: '2027-01-11', time: '00:00' });
 });
 
+it('reads the hour 24 as 00 of the same day', () => {
+  const formatter = { format: () => '11/01/2027, 24:30' } as Intl.DateTimeFormat;
+  jest.spyOn(Intl, 'DateTimeFormat').mockReturnValueOnce(formatter);
+
+  const actual = createTimeZone('Europe/Berlin').toWallClock('2027-01-10T23:30:00Z');
+
+  expect(actual).toEqual({ date: '2027-01-11', time: '00:30' });
+});
+
 it.each([
   ['a winter time', '2027-01-11', '09:00', '2027-01-11T08:00:00.000Z'],
   ['a summer time', '2027-07-01', '09:00', '2027-07-01T07:00:00.000Z'],

@@ -33,7 +33,8 @@ export function createTimeZone(name: string | undefined): TimeZone {
   function toWallClock(instant: Date | string): WallClock {
     // Hermes' formatToParts is unreliable on iOS, so the digit groups are read from the string.
     const [day, month, year, hour, minute] = formatter.format(new Date(instant)).split(/\D+/);
-    return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+    // On Android, Hermes asks ICU for hours from 1 to 24, whatever `hourCycle` says.
+    return { date: `${year}-${month}-${day}`, time: `${hour === '24' ? '00' : hour}:${minute}` };
   }
 
   function getOffsetMs(timestamp: number): number {
