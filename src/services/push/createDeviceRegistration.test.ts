@@ -128,3 +128,50 @@ it('registers again after the server has removed the device', async () => {
 
   expect(phone.listRegistrations()).toHaveLength(2);
 });
+
+describe('after the server has refused the secret', () => {
+  const refusal = buildErrorReply(403, 'wrong_device_secret');
+
+  /** The server refuses the stored identity, and accepts the one that the app stores next. */
+  function refuseSecret({ adapters, devicePath, server }: ReturnType<typeof createPushPhone>) {
+    server.on(`PUT ${devicePath}`, refusal);
+    server.on(`GET ${devicePath}/notifications`, refusal);
+    adapters.secureStorage.set.mockImplementation((key, value) => {
+      const { deviceId } = JSON.parse(value) as { deviceId: string };
+      server.on(`PUT /devices/${deviceId}`, new Reply(204));
+      server.on(`GET /devices/${deviceId}/notifications`, buildPage([]));
+      return Promise.resolve(void adapters.secureStorage.values.set(key, value));
+    });
+  }
+
+  it('registers a new identity at launch', async () => {
+    const phone = createPushPhone();
+    refuseSecret(phone);
+
+    const deviceId = await (await phone.launchAndSync()).notifications.findDeviceId();
+
+    expect(deviceId).not.toBe(phone.credentials.deviceId);
+    expect(phone.server.getRequests(`PUT /devices/${deviceId}`)).toHaveLength(1);
+  });
+
+  it('binds the socket to a new identity while the app runs', async () => {
+    const phone = createPushPhone();
+    const { notifications } = await phone.launchAndSync();
+    refuseSecret(phone);
+
+    await notifications.refresh();
+
+    const deviceId = await notifications.findDeviceId();
+    expect(deviceId).not.toBe(phone.credentials.deviceId);
+    await waitFor(() => expect(phone.sockets.handshakes.at(-1)).toMatchObject({ deviceId }));
+  });
+});
+
+it("keeps its identity after a proxy's 403", async () => {
+  const phone = createPushPhone();
+  phone.server.on(`PUT ${phone.devicePath}`, new Reply(403, 'Forbidden', 'text/plain'));
+
+  const actual = await (await phone.launchAndSync()).notifications.findDeviceId();
+
+  expect(actual).toBe(phone.credentials.deviceId);
+});

@@ -3,6 +3,7 @@ import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 
 import type { PlatformAdapters } from '../../platform/PlatformAdapters';
+import { toApiError } from '../api/ApiError';
 import type { BelfryApi, DeviceInput } from '../api/generated';
 import type { Realtime } from '../realtime/createRealtime';
 
@@ -26,7 +27,10 @@ export interface DeviceRequest {
 export interface DeviceRegistration {
   /** Rejects while the keychain is locked, so that a second identity never replaces the first. */
   findCredentials: () => Promise<DeviceCredentials | undefined>;
-  /** Sends the profile unless the server has confirmed it since the launch. */
+  /**
+   * Sends the profile unless the server has confirmed it since the launch. If the server holds
+   * another secret for the device's id, it registers a new identity instead.
+   */
   register: () => Promise<DeviceRequest>;
   /** Whether the server has confirmed the present profile. */
   isCurrent: () => boolean;
@@ -49,7 +53,7 @@ export function createDeviceRegistration({
 }: DeviceRegistrationDependencies): DeviceRegistration {
   let credentials: DeviceCredentials | undefined;
   let confirmedProfile: DeviceProfile | undefined;
-  let isSocketBound = false;
+  let socketDeviceId: string | undefined;
 
   async function findCredentials(): Promise<DeviceCredentials | undefined> {
     const text = credentials ? null : await secureStorage.get(CREDENTIALS_KEY);
@@ -68,8 +72,8 @@ export function createDeviceRegistration({
   }
 
   function bindSocket(device: DeviceCredentials): void {
-    if (!isSocketBound) {
-      isSocketBound = true;
+    if (device.deviceId !== socketDeviceId) {
+      socketDeviceId = device.deviceId;
       realtime.setDevice(device);
     }
   }
@@ -77,8 +81,7 @@ export function createDeviceRegistration({
   const isCurrent = (): boolean => dequal(confirmedProfile, getProfile());
   const invalidate = (): void => (confirmedProfile = undefined);
 
-  async function register(): Promise<DeviceRequest> {
-    const device = (await findCredentials()) ?? (await createCredentials());
+  async function sendProfile(device: DeviceCredentials): Promise<DeviceRequest> {
     const request = {
       path: { id: device.deviceId },
       headers: { 'Device-Secret': device.deviceSecret },
@@ -100,5 +103,22 @@ export function createDeviceRegistration({
     return request;
   }
 
+  async function register(): Promise<DeviceRequest> {
+    const device = (await findCredentials()) ?? (await createCredentials());
+    try {
+      return await sendProfile(device);
+    } catch (error) {
+      if (!isWrongSecretError(error)) {
+        throw error;
+      }
+      return sendProfile(await createCredentials());
+    }
+  }
+
   return { findCredentials, register, isCurrent, invalidate };
+}
+
+export function isWrongSecretError(cause: unknown): boolean {
+  const error = toApiError(cause);
+  return error.kind === 'rejected' && error.code === 'wrong_device_secret';
 }

@@ -7,6 +7,7 @@ import type { Persistence } from '../persistence/createPersistence';
 import type { Realtime } from '../realtime/createRealtime';
 import {
   createDeviceRegistration,
+  isWrongSecretError,
   type DeviceProfile,
   type DeviceRequest,
 } from './createDeviceRegistration';
@@ -47,10 +48,10 @@ export function createPushGateway(dependencies: PushGatewayDependencies): PushGa
     try {
       return (await api.listNotifications(device)).data.items;
     } catch (error) {
-      if (!hasStatus(toApiError(error), 404)) {
+      if (!hasStatus(toApiError(error), 404) && !isWrongSecretError(error)) {
         throw error;
       }
-      // The server has removed the device after a long absence.
+      // The server has removed the device after a long absence, or holds another secret for it.
       registration.invalidate();
       await registration.register();
       return [];
