@@ -55,3 +55,11 @@ it('keeps its dialog when a handler changes', () => {
 
   expect(openDialog).toHaveBeenCalledTimes(1);
 });
+
+it('keeps its dialog when the value changes', () => {
+  render(<AndroidDatePicker {...props} mode="time" value="09:00" />);
+
+  screen.rerender(<AndroidDatePicker {...props} mode="time" value="09:01" />);
+
+  expect(openDialog).toHaveBeenCalledTimes(1);
+});

@@ -1,12 +1,13 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { DatePickerProps } from '../PlatformComponents';
 import { formatPickerValue, parsePickerValue } from './pickerValue';
 
 /** Uses the imperative API, because the library's component resets its dialog on every render. */
 export function AndroidDatePicker(props: DatePickerProps): null {
-  const { mode, value, minimumDate, confirmLabel, cancelLabel } = props;
+  // A default `value` follows the clock, and reopening the dialog would discard the selection.
+  const [{ mode, value, minimumDate, confirmLabel, cancelLabel }] = useState(props);
   const confirm = useEffectEvent(props.onConfirm);
   const cancel = useEffectEvent(props.onCancel);
 
