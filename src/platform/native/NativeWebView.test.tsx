@@ -1,12 +1,26 @@
-import { render, screen } from '@testing-library/react-native';
+import { NavigationContainer } from '@react-navigation/native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import type * as React from 'react';
+import { BackHandler } from 'react-native';
 
 import { NativeWebView } from './NativeWebView';
 
-jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+const mockGoBack = jest.fn();
+
+jest.mock('react-native-webview', () => {
+  const { Component, createElement } = jest.requireActual<typeof React>('react');
+  class WebView extends Component {
+    goBack = mockGoBack;
+    override render() {
+      return createElement('WebView', this.props);
+    }
+  }
+  return { WebView };
+});
 
 const uri = 'https://voucher.example/';
 
-function requestLoad(request: { url: string; isTopFrame?: boolean }): boolean {
+function renderWebView(): void {
   render(
     <NativeWebView
       uri={uri}
@@ -16,7 +30,12 @@ function requestLoad(request: { url: string; isTopFrame?: boolean }): boolean {
       onProgress={jest.fn()}
       onError={jest.fn()}
     />,
+    { wrapper: NavigationContainer },
   );
+}
+
+function requestLoad(request: { url: string; isTopFrame?: boolean }): boolean {
+  renderWebView();
   const { onShouldStartLoadWithRequest } = screen.getByLabelText('Voucher').props as {
     onShouldStartLoadWithRequest: (request: object) => boolean;
   };
@@ -33,4 +52,26 @@ it('loads a subframe without asking', () => {
 
 it.each([true, undefined])('lets shouldLoad refuse a navigation with isTopFrame %s', isTopFrame => {
   expect(requestLoad({ url: 'tel:110', isTopFrame })).toBe(false);
+});
+
+describe("Android's back button", () => {
+  afterEach(() => jest.clearAllMocks());
+
+  /** Returns whether a listener has handled the press. */
+  function pressBack(page: { canGoBack: boolean }): boolean {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    renderWebView();
+    fireEvent(screen.getByLabelText('Voucher'), 'navigationStateChange', { url: uri, ...page });
+    const event = { type: 'hardwareBackPress', timeStamp: 0 };
+    return addListener.mock.calls.some(([, listener]) => listener(event));
+  }
+
+  it('returns to the previous page', () => {
+    expect(pressBack({ canGoBack: true })).toBe(true);
+    expect(mockGoBack).toHaveBeenCalledTimes(1);
+  });
+
+  it('is left to the navigator on the first page', () => {
+    expect(pressBack({ canGoBack: false })).toBe(false);
+  });
 });

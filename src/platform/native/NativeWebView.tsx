@@ -1,4 +1,6 @@
-import { useImperativeHandle, useRef, type ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useImperativeHandle, useRef, type ReactElement } from 'react';
+import { BackHandler } from 'react-native';
 import { WebView } from 'react-native-webview';
 
 import type { WebViewProps } from '../PlatformComponents';
@@ -13,7 +15,21 @@ export function NativeWebView({
   onError,
 }: WebViewProps): ReactElement {
   const webView = useRef<WebView>(null);
+  const hasHistory = useRef(false);
   useImperativeHandle(ref, () => ({ goBack: () => webView.current?.goBack() }), []);
+
+  // Android's back button returns through the page history before it closes the screen.
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        if (hasHistory.current) {
+          webView.current?.goBack();
+        }
+        return hasHistory.current;
+      });
+      return () => subscription.remove();
+    }, []),
+  );
 
   return (
     <WebView
@@ -29,7 +45,10 @@ export function NativeWebView({
         // Android's synchronous request omits isTopFrame.
         url === uri || isTopFrame === false || shouldLoad(url)
       }
-      onNavigationStateChange={({ url, canGoBack }) => onNavigate({ url, canGoBack })}
+      onNavigationStateChange={({ url, canGoBack }) => {
+        hasHistory.current = canGoBack;
+        onNavigate({ url, canGoBack });
+      }}
       onLoadProgress={({ nativeEvent }) => onProgress(nativeEvent.progress)}
       onError={onError}
       onHttpError={onError}

@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../../components/IconButton';
@@ -80,7 +80,12 @@ export function BrowserScreen({ route: { params } }: ScreenProps<'Browser'>): Re
       {hasFailed || !isAllowed ? (
         <PageFailure onRetry={reloadPage} />
       ) : (
-        <View style={[styles.page, { marginBottom: insets.bottom }]}>
+        // Android does not resize an edge-to-edge window. The iOS web view avoids the keyboard itself.
+        <KeyboardAvoidingView
+          behavior="padding"
+          enabled={Platform.OS === 'android'}
+          style={[styles.page, { marginBottom: insets.bottom }]}
+        >
           <components.WebView
             ref={webViewRef}
             uri={uri}
@@ -97,7 +102,7 @@ export function BrowserScreen({ route: { params } }: ScreenProps<'Browser'>): Re
               style={styles.progress}
             />
           )}
-        </View>
+        </KeyboardAvoidingView>
       )}
     </Screen>
   );
