@@ -69,7 +69,7 @@ export function NewsListScreen(): ReactElement {
         ref={listRef}
         list={list}
         data={rows}
-        keyExtractor={row => (row.type === 'heading' ? row.type : row.item.id)}
+        keyExtractor={getRowKey}
         getItemType={row => row.type}
         renderItem={renderRow}
         onRefresh={refresh}
@@ -77,8 +77,6 @@ export function NewsListScreen(): ReactElement {
         skeleton={<NewsListSkeleton hasPinnedCard={!search} />}
         emptyState={emptyState}
         offlineMessage={t('news.notCached')}
-        // At the top, new items come into view; further down, nothing moves.
-        maintainVisibleContentPosition={{ disabled: !isScrolled }}
         ListHeaderComponent={
           <NewsListHeader
             searchText={searchText}
@@ -101,6 +99,16 @@ function buildFeedRows(items: NewsItem[], now: Date): Row[] {
   return rows.length === 0
     ? []
     : [...rows.slice(0, leadCount), { type: 'heading' }, ...rows.slice(leadCount)];
+}
+
+/**
+ * FlashList holds the first visible key in place. The first row has a key of its own, so that new
+ * items come into view at the top. Toggling `maintainVisibleContentPosition` instead would make iOS
+ * scroll by the offset of a stale anchor.
+ */
+function getRowKey(row: Row, index: number): string {
+  const id = row.type === 'heading' ? row.type : row.item.id;
+  return index === 0 ? `first:${id}` : id;
 }
 
 function renderRow({ item: row }: { item: Row }): ReactElement {
