@@ -91,6 +91,21 @@ describe('show', () => {
   });
 });
 
+describe('dismiss', () => {
+  it('removes each notification from the tray', async () => {
+    await createNotifier().dismiss(['n1', 'n2']);
+
+    expect(jest.mocked(notifee.cancelDisplayedNotification).mock.calls).toEqual([['n1'], ['n2']]);
+  });
+
+  it('removes nothing for an empty list', async () => {
+    await createNotifier().dismiss([]);
+
+    expect(notifee.cancelDisplayedNotification).not.toHaveBeenCalled();
+    expect(notifee.cancelDisplayedNotifications).not.toHaveBeenCalled();
+  });
+});
+
 describe('replaceScheduled', () => {
   let triggerIds: (string | undefined)[];
 
