@@ -77,13 +77,13 @@ legalPages:
 
       Beim Lesen sieht der Server Ihre IP-Adresse. Er verwendet sie bis zu sechs Stunden, um Missbrauch zu begrenzen, und schreibt sie nicht in sein Protokoll.
 
-      Sobald ein Thema für Mitteilungen eingeschaltet ist oder Sie sich anmelden, speichern wir zu Ihrem Telefon:
+      Sobald ein Thema für Mitteilungen eingeschaltet ist oder Sie sich anmelden, speichern wir zu Ihrem Handy:
 
       - eine zufällige Kennung und ob es mit iOS oder Android läuft
       - Ihre Themen, Ihren Ortsteil, Ihre Sprache und das angemeldete Konto
       - den letzten Kontakt und die noch nicht abgerufenen Mitteilungen
 
-      Nach 180 Tagen ohne Kontakt wird das gelöscht. Erinnerungen an die Müllabfuhr entstehen auf Ihrem Telefon.
+      Nach 180 Tagen ohne Kontakt wird das gelöscht. Erinnerungen an die Müllabfuhr entstehen auf Ihrem Handy.
 
       Wenn Sie einen Anmeldecode anfordern, speichern wir Ihre E-Mail-Adresse etwa eine Stunde und einen Hashwert des Codes 10 Minuten lang. Zu einem Konto speichern wir:
 
@@ -91,7 +91,7 @@ legalPages:
       - Ihre Anmeldungen, jeweils bis zum Abmelden oder bis 180 Tage nach der letzten Nutzung
       - 7 Tage lang eine zufällige Kennung zu allem, was Sie senden, damit nichts doppelt erscheint
       - Ihre Beiträge mit Bild oder Video und den Ort einer Meldung, wenn Sie ihn angeben
-      - Ihre Herzen, die von Ihnen gemeldeten Beiträge mit Begründung und Ihre Stummschaltungen
+      - Ihre Herzen, die von Ihnen beanstandeten Beiträge mit Begründung und Ihre Stummschaltungen
       - ob und warum Sie gesperrt sind, und ein Protokoll der Entscheidungen des Rathauses zu Ihren Beiträgen und Ihrem Konto
 
       Beiträge sind mit Ihrem Anzeigenamen öffentlich. Ihre E-Mail-Adresse sieht nur die Redaktion im Rathaus. Ortsangaben werden aus Bildern und Videos entfernt, und eine Datei, die Sie nicht veröffentlichen, wird nach einem Tag gelöscht.
@@ -134,7 +134,7 @@ legalPages:
 
       If something is hard to read or use, please tell us, and we will get you the information in another way: townhall@ammerbrook.example.org or 0555 0100.
     de: |
-      Alle in Ammerbrook sollen diese App nutzen können. Sie folgt den Einstellungen Ihres Telefons für Schriftgröße, dunkle Darstellung und reduzierte Bewegung, und ihre Bedienelemente sind für Screenreader beschriftet. Im Profil können Sie die Schrift weiter vergrößern.
+      Alle in Ammerbrook sollen diese App nutzen können. Sie folgt den Einstellungen Ihres Handys für Schriftgröße, dunkle Darstellung und reduzierte Bewegung, und ihre Bedienelemente sind für Screenreader beschriftet. Im Profil können Sie die Schrift weiter vergrößern.
 
       Die App wurde nur mit automatischen Werkzeugen geprüft. Diese Teile sind nicht vollständig barrierefrei:
 
@@ -163,4 +163,4 @@ legalPages:
 
       Ohne die App schreiben Sie von der Adresse Ihres Kontos an townhall@ammerbrook.example.org.
 
-      Gelöscht werden E-Mail-Adresse, Anzeigename, Beiträge, Bilder, Videos, Herzen, gemeldete Inhalte und Stummschaltungen, und Sie werden auf allen Telefonen abgemeldet. Von einer Meldung mit offizieller Antwort bleiben nur Nummer, Status und Antworten. Ist Ihr Konto gesperrt, bleibt ein Hashwert der Adresse ein Jahr lang gespeichert.
+      Gelöscht werden E-Mail-Adresse, Anzeigename, Beiträge, Bilder, Videos, Herzen, Beanstandungen und Stummschaltungen, und Sie werden auf allen Handys abgemeldet. Von einer Meldung mit offizieller Antwort bleiben nur Nummer, Status und Antworten. Ist Ihr Konto gesperrt, bleibt ein Hashwert der Adresse ein Jahr lang gespeichert.
