@@ -14,6 +14,8 @@ export const notifications: typeof english = {
   offer: {
     title: 'Immer informiert',
     message: 'Erhalten Sie Aktuelles, Warnungen und eine Erinnerung an die Müllabfuhr.',
+    reportMessage:
+      'Erhalten Sie eine Mitteilung, wenn das Rathaus antwortet, und bei Nachrichten und Warnungen.',
     accept: 'Einschalten',
     dismiss: 'Nicht jetzt',
     enabled: 'Mitteilungen sind eingeschaltet. Themen wählen Sie im Profil.',

@@ -12,6 +12,7 @@ export const notifications = {
   offer: {
     title: 'Stay up to date',
     message: 'Get news and urgent alerts, and a reminder the evening before bin day.',
+    reportMessage: 'Get a notification when the town hall replies, and for news and alerts.',
     accept: 'Notify me',
     dismiss: 'Not now',
     enabled: 'Notifications are on. Choose your topics in Profile.',

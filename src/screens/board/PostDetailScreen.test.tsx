@@ -39,6 +39,15 @@ it('shares the link to the public page', async () => {
   );
 });
 
+it('offers notifications to the author of an open report', async () => {
+  const phone = createPhone();
+  phone.adapters.notifier.permission = 'undetermined';
+
+  await openPost(phone, buildReportPost({ authorId: phone.storeSession().id }));
+
+  expect(screen.getByRole('button', { name: 'Notify me' })).toBeOnTheScreen();
+});
+
 it('dials a phone number in the text', async () => {
   const phone = createPhone();
   await openPost(phone, buildPost({ text: 'Call me on 0555 012345.' }));

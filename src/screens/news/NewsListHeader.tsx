@@ -1,16 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { BannerHeader } from '../../components/BannerHeader';
 import { NotificationBell } from '../../components/NotificationBell';
+import { NotificationOffer } from '../../components/NotificationOffer';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { SearchField } from '../../components/SearchField';
+import { useContainer } from '../../hooks/useContainer';
 import { useMunicipality } from '../../hooks/useMunicipality';
 import { zSearchText } from '../../services/api/generated/zod.gen';
 import { spacing } from '../../theme';
 import { NewsOfflineBanner } from './NewsOfflineBanner';
-import { NotificationOffer } from './NotificationOffer';
 import { VillageFilter } from './VillageFilter';
 
 interface NewsListHeaderProps {
@@ -28,6 +30,7 @@ export function NewsListHeader({
 }: NewsListHeaderProps): ReactElement {
   const { t } = useTranslation();
   const municipality = useMunicipality();
+  const hasReadNews = useStore(useContainer().news.store, state => state.readIds.length > 0);
   const isSearching = searchText.trim() !== '';
 
   return (
@@ -55,7 +58,9 @@ export function NewsListHeader({
           ) : (
             <NewsOfflineBanner />
           ))}
-        {!isSearching && <NotificationOffer />}
+        {!isSearching && hasReadNews && (
+          <NotificationOffer message={t('notifications.offer.message')} />
+        )}
         {!isSearching && <VillageFilter />}
       </View>
     </View>

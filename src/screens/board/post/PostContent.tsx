@@ -5,11 +5,12 @@ import { useStore } from 'zustand';
 
 import { LinkedText } from '../../../components/LinkedText';
 import { Notice } from '../../../components/Notice';
+import { NotificationOffer } from '../../../components/NotificationOffer';
 import { OfflineBanner } from '../../../components/OfflineBanner';
 import { CategoryBadge } from '../../../components/Post/CategoryBadge';
 import { PostByline } from '../../../components/Post/PostByline';
 import { ScreenContent } from '../../../components/ScreenContent';
-import { acceptsReactions, isAuthor } from '../../../domain/posts';
+import { acceptsReactions, isAuthor, isOpenReport } from '../../../domain/posts';
 import { useContainer } from '../../../hooks/useContainer';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useOpenLink } from '../../../hooks/useOpenLink';
@@ -59,6 +60,9 @@ export function PostContent({ post }: { post: Post }): ReactElement {
           <LinkedText text={post.text} onOpenLink={openLink} />
         )}
         {report && <ReportTimeline report={report} />}
+        {isOwnPost && isOpenReport(post) && (
+          <NotificationOffer message={t('notifications.offer.reportMessage')} />
+        )}
         {isEditor && <EditorActions post={post} />}
         {location && <PostLocation location={location} />}
         {isOwnPost && <AuthorActions post={post} />}

@@ -2,31 +2,30 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
-import { InvitationCard } from '../../components/InvitationCard';
-import { useContainer } from '../../hooks/useContainer';
-import { useEnableNotifications } from '../../hooks/useEnableNotifications';
+import { useContainer } from '../hooks/useContainer';
+import { useEnableNotifications } from '../hooks/useEnableNotifications';
+import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
+import { InvitationCard } from './InvitationCard';
 
-/** Offers notifications once a first item has been read, until the resident has answered. */
-export function NotificationOffer(): ReactElement | null {
+/** Offers notifications until the resident has answered. */
+export function NotificationOffer({ message }: { message: string }): ReactElement | null {
   const { t } = useTranslation();
-  const { news, notifications } = useContainer();
+  const { notifications } = useContainer();
   const enableNotifications = useEnableNotifications();
-  const hasReadNews = useStore(news.store, state => state.readIds.length > 0);
   const isUnanswered = useStore(
     notifications.preferences,
     state => state.permission === 'undetermined' && !state.isOfferDismissed,
   );
 
-  if (!hasReadNews || !isUnanswered) {
+  if (!isUnanswered) {
     return null;
   }
   return (
     <InvitationCard
       icon="bell-ring-outline"
       title={t('notifications.offer.title')}
-      message={t('notifications.offer.message')}
+      message={message}
     >
       <ButtonRow>
         <Button
