@@ -41,7 +41,7 @@ func startDeployment(t *testing.T, launcher ...string) deployment {
 	postgres, redis, inbox := startPostgres(t), startRedis(t), testutil.NewInbox(t)
 	municipalityFile := filepath.Join(t.TempDir(), "municipality.yaml")
 	require.NoError(t, os.WriteFile(municipalityFile, testutil.MunicipalityYAML, 0o600))
-	address := "127.0.0.1:" + findFreePort(t)
+	address := "127.0.0.1:" + reservePort(t)
 	environment := []string{
 		"PATH=" + os.Getenv("PATH"),
 		"DATABASE_URL=" + postgres.url,

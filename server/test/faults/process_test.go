@@ -4,6 +4,7 @@ package faults
 
 import (
 	"context"
+	"errors"
 	"net"
 	"os/exec"
 	"strconv"
@@ -83,10 +84,17 @@ func (p *process) buildCommand(arguments ...string) *exec.Cmd {
 	return command
 }
 
-func findFreePort(t *testing.T) string {
+// reservePort returns a free port that the system assigns to nobody else until the test ends, not
+// even while its program is stopped. An open connection occupies it, beside which a program can listen.
+func reservePort(t *testing.T) string {
 	t.Helper()
 	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
 	require.NoError(t, err)
-	require.NoError(t, listener.Close())
+	defer listener.Close()
+	dialed, err := new(net.Dialer).DialContext(t.Context(), "tcp", listener.Addr().String())
+	require.NoError(t, err)
+	accepted, err := listener.Accept()
+	require.NoError(t, err)
+	t.Cleanup(func() { require.NoError(t, errors.Join(accepted.Close(), dialed.Close())) })
 	return strconv.Itoa(listener.Addr().(*net.TCPAddr).Port)
 }

@@ -40,7 +40,7 @@ func startPostgres(t *testing.T) postgresProcess {
 	require.NoError(t, err, "pg_config must be on PATH")
 	binaryDirectory := strings.TrimSpace(string(output))
 	dataDirectory, credential := createDataDirectory(t)
-	user, port := "belfry_"+strings.ToLower(rand.Text()), findFreePort(t)
+	user, port := "belfry_"+strings.ToLower(rand.Text()), reservePort(t)
 	url := "postgres://" + user + "@127.0.0.1:" + port + "/postgres"
 
 	postgres := &process{
@@ -78,7 +78,7 @@ func createDataDirectory(t *testing.T) (string, *syscall.Credential) {
 // startRedis starts a server without persistence, so every restart empties it.
 func startRedis(t *testing.T) redisProcess {
 	t.Helper()
-	password, port := rand.Text(), findFreePort(t)
+	password, port := rand.Text(), reservePort(t)
 	url := "redis://:" + password + "@127.0.0.1:" + port
 	client, err := database.OpenRedis(url)
 	require.NoError(t, err)
