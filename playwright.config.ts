@@ -24,7 +24,8 @@ export default defineConfig<SceneOptions>({
     reducedMotion: 'reduce',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    // Phones do not hint fonts; hinting would narrow the spaces between words.
+    launchOptions: { executablePath: findChromium(), args: ['--font-render-hinting=none'] },
   },
   projects: [
     { name: 'e2e', testMatch: '**/*.spec.ts' },
