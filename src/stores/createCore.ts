@@ -75,6 +75,7 @@ export function createCore(adapters: PlatformAdapters, options: CoreOptions): Co
     ...options,
     ...tokens,
     retryDelayMs,
+    isForeground: adapters.appState.isForeground,
     getLanguage,
     getUserId: () => session.getState().user?.id,
     reloadUser: () => account.reloadUser(),

@@ -12,12 +12,12 @@ const ROUTE = 'GET /me/muted-users';
 
 /** The container is not started, so the test's requests are the only ones. */
 async function setUp() {
-  const { server, buildContainer } = createPhone();
+  const { adapters, server, buildContainer } = createPhone();
   const container = buildContainer();
   const session = buildSession();
   await container.session.getState().setSession(session);
   const sendRequest = () => container.api.listMutedUsers().then(() => undefined, toApiError);
-  return { server, container, session, sendRequest };
+  return { adapters, server, container, session, sendRequest };
 }
 
 async function setUpExpiredToken() {
@@ -44,6 +44,14 @@ describe('failures', () => {
     server.setReachable(false);
     await sendRequest();
     expect(server.getRequests(ROUTE)).toHaveLength(4);
+  });
+
+  it('does not retry in the background, where timers may be suspended', async () => {
+    const { adapters, server, sendRequest } = await setUp();
+    adapters.appState.setForeground(false);
+    server.setReachable(false);
+    await sendRequest();
+    expect(server.getRequests(ROUTE)).toHaveLength(1);
   });
 
   it('repeats the idempotency key on a retry', async () => {

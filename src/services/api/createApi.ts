@@ -19,6 +19,7 @@ interface ApiDependencies {
   retryDelayMs: number;
   /** Replaces axios's XMLHttpRequest transport. */
   httpAdapter?: AxiosAdapter;
+  isForeground: () => boolean;
   getLanguage: () => string;
   getUserId: () => string | undefined;
   getAccessToken: () => string | undefined;
@@ -124,13 +125,19 @@ function renewTokenOnUnauthorized(http: AxiosInstance, dependencies: ApiDependen
   });
 }
 
-function retryTransientFailures(http: AxiosInstance, { retryDelayMs }: ApiDependencies): void {
+/**
+ * In the background, only an upload is retried. Android suspends the timers of a paused app, so
+ * another request's retry delay would block this background run and every later one.
+ */
+function retryTransientFailures(http: AxiosInstance, dependencies: ApiDependencies): void {
+  const { retryDelayMs, isForeground } = dependencies;
   axiosRetry(http, {
     retries: MAX_RETRY_COUNT,
     shouldResetTimeout: true,
     retryDelay: retryCount => retryCount * retryDelayMs,
     retryCondition: error =>
-      toApiError(error).kind === 'unavailable' ||
-      GATEWAY_STATUSES.includes(error.response?.status ?? 0),
+      (isForeground() || error.config?.data instanceof FormData) &&
+      (toApiError(error).kind === 'unavailable' ||
+        GATEWAY_STATUSES.includes(error.response?.status ?? 0)),
   });
 }

@@ -20,7 +20,7 @@ async function startUpload(signal?: AbortSignal) {
   });
   const result = api.uploadMedia(request).catch(toApiError);
   await jest.advanceTimersByTimeAsync(0);
-  return { result, getAttempts: () => server.getRequests('POST /media') };
+  return { adapters, result, getAttempts: () => server.getRequests('POST /media') };
 }
 
 afterEach(() => jest.useRealTimers());
@@ -36,6 +36,13 @@ it('gives up after three retries that stall for 15 seconds each', async () => {
   await jest.advanceTimersByTimeAsync(61_000);
   expect(await result).toEqual({ kind: 'unavailable' });
   expect(getAttempts()).toHaveLength(4);
+});
+
+it('retries in the background', async () => {
+  const { adapters, getAttempts } = await startUpload();
+  adapters.appState.setForeground(false);
+  await jest.advanceTimersByTimeAsync(16_000);
+  expect(getAttempts()).toHaveLength(2);
 });
 
 it('continues beyond 15 seconds while it makes progress', async () => {
