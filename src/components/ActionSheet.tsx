@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 
 import { ListGroup } from './ListGroup';
 import { ListRow } from './ListRow';
@@ -15,8 +16,25 @@ interface ActionSheetProps extends Pick<SheetProps, 'isOpen' | 'title' | 'onClos
 
 /** A menu. It calls `onClose` and then the chosen action. */
 export function ActionSheet({ actions, ...sheet }: ActionSheetProps): ReactElement {
+  const [pendingAction, setPendingAction] = useState<SheetAction>();
+
+  function chooseAction(action: SheetAction): void {
+    sheet.onClose();
+    if (Platform.OS === 'ios') {
+      // A picker that opened now would be presented on the sheet, and dismissed in its place.
+      setPendingAction(action);
+    } else {
+      action.onPress();
+    }
+  }
+
+  function runPendingAction(): void {
+    setPendingAction(undefined);
+    pendingAction?.onPress();
+  }
+
   return (
-    <Sheet {...sheet}>
+    <Sheet {...sheet} onDismiss={pendingAction && runPendingAction}>
       <ListGroup>
         {actions.map(action => (
           <ListRow
@@ -24,10 +42,7 @@ export function ActionSheet({ actions, ...sheet }: ActionSheetProps): ReactEleme
             tone="slate"
             trailing={null}
             {...action}
-            onPress={() => {
-              sheet.onClose();
-              action.onPress();
-            }}
+            onPress={() => chooseAction(action)}
           />
         ))}
       </ListGroup>

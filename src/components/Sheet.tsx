@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -21,24 +21,27 @@ export interface SheetProps {
   children: ReactNode;
   /** Buttons, which stay visible above the keyboard. */
   footer?: ReactNode;
+  /** Called on iOS once the closed sheet has left the screen, and another modal can open. */
+  onDismiss?: () => void;
 }
 
 /** It covers toasts, so show a failure inside it with a `Notice`. */
-export function Sheet({ isOpen, ...props }: SheetProps): ReactElement | null {
+export function Sheet({ isOpen, onDismiss, ...props }: SheetProps): ReactElement | null {
   // A modal would also cover a screen that opens above its own, such as sign-in.
   const isScreenFocused = useIsFocused();
-  if (!isOpen || !isScreenFocused) {
+  if (!isScreenFocused || (!isOpen && !onDismiss)) {
     return null;
   }
   return (
-    // The modal has no animation of its own: iOS presents nothing while a dismissal animates, and
-    // a sheet often leads straight to another sheet or to a system picker.
+    // The modal has no animation of its own: iOS presents nothing while a dismissal animates.
     <Modal
+      visible={isOpen}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={props.title}
       onRequestClose={props.onClose}
+      onDismiss={onDismiss}
     >
       <SheetPanel {...props} />
     </Modal>
@@ -50,12 +53,15 @@ function SheetPanel({
   onClose,
   children,
   footer,
-}: Omit<SheetProps, 'isOpen'>): ReactElement {
+}: Omit<SheetProps, 'isOpen' | 'onDismiss'>): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const slideIn = useSlideInStyle(240);
   const styles = useStyles();
+
+  // `KeyboardAvoidingView` does not notice a keyboard that is already open.
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <KeyboardAvoidingView

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type Ref } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { sizes, spacing } from '../../theme';
 import { ChoiceSheet } from '../ChoiceSheet';
@@ -28,15 +28,14 @@ export function ChoiceInput<Value>({
   const selected = options.find(option => option.value === value);
   const text = selected?.label ?? placeholder;
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   return (
     <Field {...field}>
       <InputFrame isInvalid={Boolean(field.error)}>
-        <Touchable aria-label={`${field.label}: ${text}`} onPress={openSheet} style={styles.button}>
+        <Touchable
+          aria-label={`${field.label}: ${text}`}
+          onPress={() => setIsOpen(true)}
+          style={styles.button}
+        >
           {selected?.icon && <Icon name={selected.icon} size={22} color={selected.tone} />}
           <Text color={selected ? 'text' : 'textMuted'} style={styles.text}>
             {text}

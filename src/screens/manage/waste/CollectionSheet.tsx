@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { ChipRow } from '../../../components/ChipRow';
-import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { DateTimeField } from '../../../components/Form/DateTimeField';
 import { Field } from '../../../components/Form/Field';
 import { FieldError } from '../../../components/Form/FieldError';
 import { useSubmit } from '../../../components/Form/useSubmit';
 import { useZodForm } from '../../../components/Form/useZodForm';
 import { Sheet } from '../../../components/Sheet';
+import { Text } from '../../../components/Text';
 import { TextButton } from '../../../components/TextButton';
 import { wasteStyles } from '../../../components/wasteStyles';
 import { useContainer } from '../../../hooks/useContainer';
@@ -57,24 +57,37 @@ export function CollectionSheet({ collection, onClose }: CollectionSheetProps): 
   });
 
   if (saved && isConfirmingRemoval) {
+    const cancelRemoval = (): void => setIsConfirmingRemoval(false);
+    // Not a `ConfirmSheet`: iOS cannot present a second modal while it dismisses this one.
     return (
-      <ConfirmSheet
+      <Sheet
         isOpen
-        isDestructive
         title={t('wasteEditor.removeQuestion')}
-        message={t('wasteEditor.removeMessage', {
-          type: t(`waste.types.${saved.type}`),
-          date: formatDate(saved.date, 'weekdayAndDate'),
-          village,
-        })}
-        confirmLabel={t('wasteEditor.remove')}
-        isBusy={removal.isRunning}
-        error={removal.error}
-        onConfirm={() => removal.run(saved.id)}
-        onClose={() => setIsConfirmingRemoval(false)}
-      />
+        onClose={cancelRemoval}
+        footer={
+          <>
+            {removal.error && <FieldError message={removal.error} />}
+            <Button
+              variant="danger"
+              label={t('wasteEditor.remove')}
+              isBusy={removal.isRunning}
+              onPress={() => removal.run(saved.id)}
+            />
+            <Button variant="secondary" label={t('common.cancel')} onPress={cancelRemoval} />
+          </>
+        }
+      >
+        <Text color="textSecondary">
+          {t('wasteEditor.removeMessage', {
+            type: t(`waste.types.${saved.type}`),
+            date: formatDate(saved.date, 'weekdayAndDate'),
+            village,
+          })}
+        </Text>
+      </Sheet>
     );
   }
+
   return (
     <Sheet
       isOpen

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { Field } from '../../../../components/Form/Field';
 import { ListGroup } from '../../../../components/ListGroup';
@@ -28,11 +27,6 @@ export function OpeningHoursField({ control }: EntryFieldProps): ReactElement {
   const formatWeekday = (weekday: number): string =>
     formatDate(addDays(REFERENCE_SUNDAY, weekday), 'weekday');
 
-  function openDay(weekday: number): void {
-    Keyboard.dismiss();
-    setEditedWeekday(weekday);
-  }
-
   return (
     <Field
       ref={ref}
@@ -50,7 +44,7 @@ export function OpeningHoursField({ control }: EntryFieldProps): ReactElement {
             emptyText={t(
               slots.length === 0 ? 'directoryEditor.hours.notSet' : 'directoryEditor.hours.closed',
             )}
-            onPress={() => openDay(weekday)}
+            onPress={() => setEditedWeekday(weekday)}
           />
         ))}
       </ListGroup>

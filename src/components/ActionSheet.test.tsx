@@ -1,0 +1,39 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { Modal, Platform } from 'react-native';
+
+import { renderWithContainer } from '../../test/renderWithContainer';
+import { ActionSheet } from './ActionSheet';
+
+function Menu({ onPress }: { onPress: () => void }) {
+  const [isOpen, setIsOpen] = useState(true);
+  const actions = [{ title: 'Take a photo', onPress }];
+  return (
+    <ActionSheet isOpen={isOpen} title="Add" actions={actions} onClose={() => setIsOpen(false)} />
+  );
+}
+
+function chooseAction(system: 'ios' | 'android'): jest.Mock {
+  jest.replaceProperty(Platform, 'OS', system);
+  const onPress = jest.fn();
+  renderWithContainer(<Menu onPress={onPress} />);
+  fireEvent.press(screen.getByRole('button', { name: 'Take a photo' }));
+  return onPress;
+}
+
+it('runs the action at once on Android', () => {
+  expect(chooseAction('android')).toHaveBeenCalledTimes(1);
+});
+
+it('defers the action while iOS still presents the sheet', () => {
+  expect(chooseAction('ios')).not.toHaveBeenCalled();
+});
+
+it('runs the action once iOS has dismissed the sheet', () => {
+  const onPress = chooseAction('ios');
+
+  const { onDismiss } = screen.UNSAFE_getByType(Modal).props as { onDismiss: () => void };
+  act(onDismiss);
+
+  expect(onPress).toHaveBeenCalledTimes(1);
+});
