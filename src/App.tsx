@@ -11,7 +11,7 @@ import { RootNavigator } from './navigation/RootNavigator';
 /** The splash screen stays until the stored state is restored, so the first frame has content. */
 export function App({ container }: { container: Container }): ReactElement | null {
   const [isRestored, setIsRestored] = useState(false);
-  const { toast, dismiss } = useStore(container.toasts);
+  const { toast, isRaised, dismiss } = useStore(container.toasts);
 
   useEffect(() => {
     void container.restoreOnce().then(() => setIsRestored(true));
@@ -25,7 +25,7 @@ export function App({ container }: { container: Container }): ReactElement | nul
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <AppProviders container={container}>
           <RootNavigator onReady={() => void container.adapters.splash.hide()} />
-          <ToastHost toast={toast} onDismiss={dismiss} />
+          <ToastHost toast={toast} isRaised={isRaised} onDismiss={dismiss} />
         </AppProviders>
       </SafeAreaProvider>
     </GestureHandlerRootView>

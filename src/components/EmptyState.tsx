@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xxl,
   },
   inset: { paddingHorizontal: spacing.xl },
-  title: { maxWidth: '100%', marginTop: spacing.lg },
+  title: { maxWidth: '100%', marginTop: spacing.xl },
   message: { maxWidth: '100%', marginTop: spacing.sm },
-  action: { maxWidth: '100%', marginTop: spacing.lg, paddingHorizontal: spacing.xl },
+  action: { maxWidth: '100%', marginTop: spacing.xl, paddingHorizontal: spacing.xl },
 });

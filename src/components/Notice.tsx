@@ -63,5 +63,11 @@ const styles = StyleSheet.create({
     borderRadius: radii.input,
   },
   texts: { flex: 1, gap: 2 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl },
+  // A text button's touch target already leaves space below its label.
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.xl,
+    marginBottom: -spacing.sm,
+  },
 });

@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 import { useBoardSync } from '../../hooks/useBoardSync';
 import { useContainer } from '../../hooks/useContainer';
+import { useRaisedToasts } from '../../hooks/useRaisedToasts';
 import { ComposeButton } from './ComposeButton';
 import { Feed } from './feed/Feed';
 import { FeedSearch } from './feed/FeedSearch';
@@ -19,6 +20,7 @@ export function BoardScreen(): ReactElement {
   const { feed, syncTopics } = useContainer().board;
   const isSearchOpen = useStore(feed, state => state.search !== undefined);
   useBoardSync(syncTopics);
+  useRaisedToasts();
 
   return (
     <Screen testID="board">

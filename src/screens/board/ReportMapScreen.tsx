@@ -10,12 +10,14 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { openReportsQuery } from '../../domain/postQuery';
 import { useContainer } from '../../hooks/useContainer';
+import { useOpenCompose } from '../../hooks/useOpenCompose';
 import { useOpenReports } from '../../hooks/useOpenReports';
 import { isLocated, ReportMap } from './map/ReportMap';
 
 export function ReportMapScreen(): ReactElement {
   const { t } = useTranslation();
   const { posts, refreshList } = useContainer().board;
+  const openCompose = useOpenCompose();
   const list = useStore(posts, state => state.getList(openReportsQuery));
   const reports = useOpenReports().filter(isLocated);
 
@@ -27,6 +29,7 @@ export function ReportMapScreen(): ReactElement {
           tone="green"
           title={t('board.map.emptyTitle')}
           message={t('board.map.emptyMessage')}
+          action={{ label: t('board.writePost'), onPress: () => openCompose() }}
         />
       );
     }
