@@ -38,15 +38,17 @@ CREATE INDEX sessions_user ON sessions (user_id);
 
 -- Only the newest row of an address is valid. Older ones count towards its rate limit.
 CREATE TABLE code_requests (
-    id            bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
-    email         text NOT NULL,
-    language      text NOT NULL,
+    id               bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+    email            text NOT NULL,
+    language         text NOT NULL,
     -- When the mail is next attempted; null once it has been sent or superseded.
-    send_at       timestamptz,
-    code_hash     text,
-    expires_at    timestamptz,
-    attempt_count integer NOT NULL DEFAULT 0,
-    created_at    timestamptz NOT NULL
+    send_at          timestamptz,
+    -- True if the last attempt to mail this code found the SMTP server unavailable.
+    smtp_unavailable boolean NOT NULL DEFAULT false,
+    code_hash        text,
+    expires_at       timestamptz,
+    attempt_count    integer NOT NULL DEFAULT 0,
+    created_at       timestamptz NOT NULL
 );
 CREATE INDEX code_requests_email ON code_requests (email, id);
 CREATE INDEX code_requests_due ON code_requests (send_at) WHERE send_at IS NOT NULL;

@@ -49,10 +49,11 @@ CREATE TABLE news_revision (
 );
 INSERT INTO news_revision DEFAULT VALUES;
 
+-- The trigger argument names the table whose token is renewed.
 -- +goose StatementBegin
-CREATE FUNCTION renew_news_revision() RETURNS trigger LANGUAGE plpgsql AS $$
+CREATE FUNCTION renew_revision() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-    UPDATE news_revision SET token = DEFAULT;
+    EXECUTE format('UPDATE %I SET token = DEFAULT', TG_ARGV[0]);
     RETURN NULL;
 END
 $$;
@@ -60,4 +61,4 @@ $$;
 
 -- news_files needs no trigger, because every change to it also updates the item.
 CREATE TRIGGER renew_news_revision AFTER INSERT OR UPDATE OR DELETE OR TRUNCATE ON news_items
-    EXECUTE FUNCTION renew_news_revision();
+    EXECUTE FUNCTION renew_revision('news_revision');

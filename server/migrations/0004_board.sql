@@ -112,8 +112,3 @@ CREATE TABLE mutes (
 );
 
 CREATE INDEX mutes_muted_user_id ON mutes (muted_user_id);
-
--- +goose Down
-DROP TABLE mutes, flags, hearts, report_updates, posts;
-DROP FUNCTION update_heart_counts;
-DROP SEQUENCE report_numbers;

@@ -46,6 +46,3 @@ CREATE TABLE pending_deliveries (
 );
 
 CREATE INDEX pending_deliveries_notification_id ON pending_deliveries (notification_id);
-
--- +goose Down
-DROP TABLE pending_deliveries, notifications, devices;

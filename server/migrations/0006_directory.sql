@@ -65,7 +65,9 @@ CREATE TABLE directory_import_records (
 
 CREATE INDEX directory_import_records_entry_id ON directory_import_records (entry_id);
 
--- +goose Down
-DROP TABLE directory_import_records;
-DROP TABLE directory_entries;
-DROP TABLE categories;
+-- Cached entry lists are valid while token is unchanged; see news_revision.
+CREATE TABLE directory_revision (LIKE news_revision INCLUDING ALL);
+INSERT INTO directory_revision DEFAULT VALUES;
+
+CREATE TRIGGER renew_directory_revision AFTER INSERT OR UPDATE OR DELETE OR TRUNCATE ON directory_entries
+    EXECUTE FUNCTION renew_revision('directory_revision');

@@ -24,8 +24,3 @@ CREATE TABLE waste_corrections (
 );
 
 CREATE INDEX waste_corrections_collection_id ON waste_corrections (collection_id);
-
--- +goose Down
-DROP TABLE waste_corrections;
-DROP TABLE waste_collections;
-DROP DOMAIN waste_type;

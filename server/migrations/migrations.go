@@ -3,7 +3,7 @@ package migrations
 
 import "embed"
 
-// Files holds the goose migrations.
+// Files holds the goose migrations. They have no Down section: a rollback restores a backup.
 //
 //go:embed *.sql
 var Files embed.FS
