@@ -44,7 +44,7 @@ func TestExportMe_HoldsAccountAndLogEntries(t *testing.T) {
 	t.Parallel()
 	server := testutil.NewServer(t)
 	resident := server.SignIn(account.RoleResident, testutil.Named("Anna Berg"))
-	block(server.SignIn(account.RoleEditor), resident)
+	blockUser(server.SignIn(account.RoleEditor), resident)
 
 	actual := testutil.Decode[api.AccountExport](resident.Get("/me/export"))
 
@@ -58,7 +58,7 @@ func TestExportMe_NamesNoOtherPerson(t *testing.T) {
 	t.Parallel()
 	server := testutil.NewServer(t)
 	editor := server.SignIn(account.RoleEditor)
-	block(editor, server.SignIn(account.RoleResident, testutil.Named("Anna Berg")))
+	blockUser(editor, server.SignIn(account.RoleResident, testutil.Named("Anna Berg")))
 
 	actual := string(editor.Get("/me/export").RequireStatus(http.StatusOK).Body)
 
@@ -81,7 +81,7 @@ func TestDeleteMe_LeavesNoIdentifyingValueInAnyTable(t *testing.T) {
 	t.Parallel()
 	server := testutil.NewServer(t)
 	resident := server.SignIn(account.RoleResident, testutil.Named("Anna Berg"))
-	block(server.SignIn(account.RoleEditor), resident)
+	blockUser(server.SignIn(account.RoleEditor), resident)
 	receiveCode(t, server, resident.User.Email)
 	require.ElementsMatch(t, []string{"users", "code_requests"}, findTablesContaining(t, server, resident.User.Email))
 

@@ -91,7 +91,7 @@ func (s *SignIn) VerifyCode(ctx context.Context, email, code string) (Grant, err
 		if consumed.RowsAffected == 0 {
 			return errCodeExpired
 		}
-		isBlocked, err := s.Blocklist.take(tx, email)
+		isBlocked, err := s.Blocklist.removeAddress(tx, email)
 		if err != nil {
 			return err
 		}

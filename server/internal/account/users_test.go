@@ -17,7 +17,7 @@ func getUserPath(client *testutil.Client, resource string) string {
 	return "/manage/users/" + client.User.ID.String() + "/" + resource
 }
 
-func block(editor, resident *testutil.Client) *testutil.Response {
+func blockUser(editor, resident *testutil.Client) *testutil.Response {
 	return editor.Put(getUserPath(resident, "block"), api.BlockInput{Reason: "Repeated spam"})
 }
 
@@ -68,7 +68,7 @@ func TestBlockUser_AppliesToNextRequest(t *testing.T) {
 	server := testutil.NewServer(t)
 	resident := server.SignIn(account.RoleResident)
 
-	block(server.SignIn(account.RoleEditor), resident).RequireStatus(http.StatusOK)
+	blockUser(server.SignIn(account.RoleEditor), resident).RequireStatus(http.StatusOK)
 
 	resident.Post("/posts", api.PostInput{}).RequireError(http.StatusForbidden, "blocked")
 }
@@ -78,7 +78,7 @@ func TestBlockUser_ShowsReasonToResident(t *testing.T) {
 	server := testutil.NewServer(t)
 	resident := server.SignIn(account.RoleResident)
 
-	block(server.SignIn(account.RoleEditor), resident)
+	blockUser(server.SignIn(account.RoleEditor), resident)
 
 	require.Equal(t, new("Repeated spam"), testutil.Decode[api.User](resident.Get("/me")).BlockReason)
 }
@@ -95,7 +95,7 @@ func TestBlockUser_RefusesStaff(t *testing.T) {
 	t.Parallel()
 	server := testutil.NewServer(t)
 
-	block(server.SignIn(account.RoleEditor), server.SignIn(account.RoleMaintainer)).
+	blockUser(server.SignIn(account.RoleEditor), server.SignIn(account.RoleMaintainer)).
 		RequireError(http.StatusConflict, "staff_not_blockable")
 }
 

@@ -11,7 +11,7 @@ import (
 	"belfry/server/internal/testutil"
 )
 
-func block(editor, resident *testutil.Client) {
+func blockUser(editor, resident *testutil.Client) {
 	editor.Put("/manage/users/"+resident.User.ID.String()+"/block", api.BlockInput{Reason: "Spam"}).RequireStatus(http.StatusOK)
 }
 
@@ -25,7 +25,7 @@ func TestLog_ListsWhoDidWhatNewestFirst(t *testing.T) {
 	editor := server.SignIn(account.RoleEditor, testutil.Named("Eva Klein"))
 	resident := server.SignIn(account.RoleResident, testutil.Named("Anna Berg"))
 
-	block(editor, resident)
+	blockUser(editor, resident)
 	editor.Delete("/manage/users/" + resident.User.ID.String() + "/block")
 
 	actual := listEntries(editor)
@@ -42,8 +42,8 @@ func TestLog_RecordsRetriedActionOnce(t *testing.T) {
 	server := testutil.NewServer(t)
 	editor, resident := server.SignIn(account.RoleEditor), server.SignIn(account.RoleResident)
 
-	block(editor, resident)
-	block(editor, resident)
+	blockUser(editor, resident)
+	blockUser(editor, resident)
 
 	require.Len(t, listEntries(editor), 1)
 }
@@ -52,7 +52,7 @@ func TestLog_KeepsEntryWithoutNamesOfDeletedAccounts(t *testing.T) {
 	t.Parallel()
 	server := testutil.NewServer(t)
 	editor, resident := server.SignIn(account.RoleEditor), server.SignIn(account.RoleResident)
-	block(editor, resident)
+	blockUser(editor, resident)
 
 	editor.Delete("/me").RequireStatus(http.StatusNoContent)
 	resident.Delete("/me").RequireStatus(http.StatusNoContent)

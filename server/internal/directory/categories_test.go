@@ -8,18 +8,11 @@ import (
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 
-	"belfry/server/internal/account"
 	"belfry/server/internal/api"
 	"belfry/server/internal/testutil"
 )
 
 var schools = api.CategoryInput{Title: "Schools", Icon: api.CategoryIconSchoolOutline}
-
-func signInMaintainer(t *testing.T) (*testutil.Server, *testutil.Client) {
-	t.Helper()
-	server := testutil.NewServer(t)
-	return server, server.SignIn(account.RoleMaintainer)
-}
 
 func listCategoryIDs(client *testutil.Client) []uuid.UUID {
 	var ids []uuid.UUID
@@ -50,7 +43,7 @@ func TestListCategories_StartsWithTheBuiltInCategories(t *testing.T) {
 
 func TestUpdateCategory_StaysTranslatedWhileTheTitleIsUnchanged(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 
 	maintainer.Put(getCategoryPath(maintainer, "shopping"), api.CategoryInput{Title: "Shopping", Icon: api.CategoryIconPaw}).RequireStatus(http.StatusOK)
 
@@ -59,7 +52,7 @@ func TestUpdateCategory_StaysTranslatedWhileTheTitleIsUnchanged(t *testing.T) {
 
 func TestUpdateCategory_UsesANewTitleInEveryLanguage(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 
 	maintainer.Put(getCategoryPath(maintainer, "shopping"), schools).RequireStatus(http.StatusOK)
 
@@ -68,7 +61,7 @@ func TestUpdateCategory_UsesANewTitleInEveryLanguage(t *testing.T) {
 
 func TestCreateCategory_AppendsOnceWhenRetried(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 	expected := listCategoryIDs(maintainer)
 	retrying := maintainer.WithHeader("Idempotency-Key", "first")
 
@@ -80,14 +73,14 @@ func TestCreateCategory_AppendsOnceWhenRetried(t *testing.T) {
 
 func TestCreateCategory_RefusesABlankTitle(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 
 	maintainer.Post("/categories", api.CategoryInput{Title: " ", Icon: api.CategoryIconPaw}).RequireFieldError("title")
 }
 
 func TestSetCategoryOrder_ReordersTheList(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 	expected := listCategoryIDs(maintainer)
 	slices.Reverse(expected)
 
@@ -98,7 +91,7 @@ func TestSetCategoryOrder_ReordersTheList(t *testing.T) {
 
 func TestSetCategoryOrder_RequiresEveryCategory(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 	ids := listCategoryIDs(maintainer)
 	ids[0] = ids[1]
 
@@ -107,7 +100,7 @@ func TestSetCategoryOrder_RequiresEveryCategory(t *testing.T) {
 
 func TestDeleteCategory_AsksWhereItsEntriesGo(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 	maintainer.CreateEntry()
 
 	maintainer.Delete(getCategoryPath(maintainer, "shopping")).RequireError(http.StatusUnprocessableEntity, "category_not_empty")
@@ -115,7 +108,7 @@ func TestDeleteCategory_AsksWhereItsEntriesGo(t *testing.T) {
 
 func TestDeleteCategory_MovesItsEntries(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 	maintainer.CreateEntry()
 	expected := maintainer.GetCategory("gastronomy").ID
 
@@ -126,7 +119,7 @@ func TestDeleteCategory_MovesItsEntries(t *testing.T) {
 
 func TestDeleteCategory_RefusesAnUnknownTarget(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 	maintainer.CreateEntry()
 
 	maintainer.Delete(getCategoryPath(maintainer, "shopping") + "?moveTo=" + uuid.NewString()).RequireFieldError("moveTo")
@@ -134,7 +127,7 @@ func TestDeleteCategory_RefusesAnUnknownTarget(t *testing.T) {
 
 func TestDeleteCategory_IsLogged(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 
 	maintainer.Delete(getCategoryPath(maintainer, "tourism")).RequireStatus(http.StatusNoContent)
 

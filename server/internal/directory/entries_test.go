@@ -19,7 +19,7 @@ func buildDate(month time.Month, day int) openapitypes.Date {
 
 func TestCreateEntry_StoresEveryField(t *testing.T) {
 	t.Parallel()
-	server, maintainer := signInMaintainer(t)
+	server, maintainer := testutil.NewServerWithMaintainer(t)
 	expected := api.DirectoryEntry{
 		CategoryID:       maintainer.GetCategory("shopping").ID,
 		Name:             "Bakery Sun",
@@ -47,7 +47,7 @@ func TestCreateEntry_StoresEveryField(t *testing.T) {
 
 func TestCreateEntry_CreatesOnceWhenRetried(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 	retrying := maintainer.WithHeader("Idempotency-Key", "first")
 
 	expected := retrying.CreateEntry()
@@ -58,7 +58,7 @@ func TestCreateEntry_CreatesOnceWhenRetried(t *testing.T) {
 
 func TestCreateEntry_StoresOnlyHTTPAddresses(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 
 	for _, website := range []string{"javascript:alert(1)", "file:///etc/hosts", "ftp://example.org", "//example.org", "https://", "https://a@example.org"} {
 		input := maintainer.BuildEntry(func(input *api.DirectoryEntryInput) { input.Website = &website })
@@ -68,7 +68,7 @@ func TestCreateEntry_StoresOnlyHTTPAddresses(t *testing.T) {
 
 func TestCreateEntry_NamesTheInvalidField(t *testing.T) {
 	t.Parallel()
-	server, maintainer := signInMaintainer(t)
+	server, maintainer := testutil.NewServerWithMaintainer(t)
 	now := server.Clock.Now()
 	cases := map[string]func(*api.DirectoryEntryInput){
 		"name":       func(input *api.DirectoryEntryInput) { input.Name = " " },
@@ -90,7 +90,7 @@ func TestCreateEntry_NamesTheInvalidField(t *testing.T) {
 
 func TestUpdateEntry_ClearsOmittedFields(t *testing.T) {
 	t.Parallel()
-	server, maintainer := signInMaintainer(t)
+	server, maintainer := testutil.NewServerWithMaintainer(t)
 	entry := maintainer.CreateEntry(withEvent(api.EventTime{Start: server.Clock.Now()}), func(input *api.DirectoryEntryInput) {
 		input.Phone, input.Location = new("0555 0142"), &api.Location{Lat: 1, Lng: 2}
 		input.OpeningHours = &[]api.OpeningSlot{{Weekday: 1, Open: "08:00", Close: "12:00"}}
@@ -108,7 +108,7 @@ func TestUpdateEntry_ClearsOmittedFields(t *testing.T) {
 
 func TestUpdateEntry_DoesNotRecreateADeletedEntry(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 	path := "/directory/" + maintainer.CreateEntry().ID.String()
 	maintainer.Delete(path).RequireStatus(http.StatusNoContent)
 
@@ -117,7 +117,7 @@ func TestUpdateEntry_DoesNotRecreateADeletedEntry(t *testing.T) {
 
 func TestDeleteEntry_IsLogged(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 
 	maintainer.Delete("/directory/" + maintainer.CreateEntry().ID.String()).RequireStatus(http.StatusNoContent)
 
@@ -128,7 +128,7 @@ func TestDeleteEntry_IsLogged(t *testing.T) {
 
 func TestListEntries_FiltersByCategory(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 	expected := maintainer.CreateEntry()
 	maintainer.CreateEntry(func(input *api.DirectoryEntryInput) { input.CategoryID = maintainer.GetCategory("health").ID })
 
@@ -137,7 +137,7 @@ func TestListEntries_FiltersByCategory(t *testing.T) {
 
 func TestListEntries_ShowsAWriteOfAnotherInstance(t *testing.T) {
 	t.Parallel()
-	server, maintainer := signInMaintainer(t)
+	server, maintainer := testutil.NewServerWithMaintainer(t)
 	reader := server.StartInstance().Anonymous()
 	reader.ListEntries("")
 

@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"belfry/server/internal/api"
+	"belfry/server/internal/testutil"
 )
 
 // buildUTCTime returns a time in March 2027. Berlin is one hour ahead until the 28th, then two.
@@ -33,7 +34,7 @@ func TestListEntries_KeepsAnEventUntilItEnds(t *testing.T) {
 	for name, testCase := range cases {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()
-			server, maintainer := signInMaintainer(t)
+			server, maintainer := testutil.NewServerWithMaintainer(t)
 			maintainer.CreateEntry(withEvent(testCase.event))
 
 			server.Clock.Set(testCase.expectedEnd.Add(-time.Second))
@@ -46,7 +47,7 @@ func TestListEntries_KeepsAnEventUntilItEnds(t *testing.T) {
 
 func TestListEntries_IncludesPastEventsOnRequest(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 	maintainer.CreateEntry(withEvent(api.EventTime{Start: buildUTCTime(1, 18)}))
 
 	assert.Empty(t, maintainer.ListEntries(""))
@@ -55,7 +56,7 @@ func TestListEntries_IncludesPastEventsOnRequest(t *testing.T) {
 
 func TestListEntries_OrdersEventsByStart(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 	later := maintainer.CreateEntry(withEvent(api.EventTime{Start: buildUTCTime(20, 18)}))
 	earlier := maintainer.CreateEntry(withEvent(api.EventTime{Start: buildUTCTime(12, 18)}))
 
@@ -64,7 +65,7 @@ func TestListEntries_OrdersEventsByStart(t *testing.T) {
 
 func TestEventCalendar_StatesTheEventsTime(t *testing.T) {
 	t.Parallel()
-	server, maintainer := signInMaintainer(t)
+	server, maintainer := testutil.NewServerWithMaintainer(t)
 	cases := map[string]api.EventTime{
 		"DTSTART:20270312T180000Z\r\nDTEND:20270312T200000Z\r\n":       {Start: buildUTCTime(12, 18), End: new(buildUTCTime(12, 20))},
 		"DTSTART:20270312T180000Z\r\nSUMMARY:Bakery Sun\r\n":           {Start: buildUTCTime(12, 18)},
@@ -80,7 +81,7 @@ func TestEventCalendar_StatesTheEventsTime(t *testing.T) {
 
 func TestEventCalendar_IsAbsentForOtherEntries(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 
 	maintainer.Get("/feeds/events/" + maintainer.CreateEntry().ID.String() + ".ics").RequireStatus(http.StatusNotFound)
 }

@@ -8,7 +8,6 @@ import (
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 
-	"belfry/server/internal/account"
 	"belfry/server/internal/api"
 	"belfry/server/internal/testutil"
 )
@@ -18,12 +17,6 @@ const (
 	applyPath   = "/manage/imports/directory/apply"
 	bakeryCSV   = "Name;Phone\nBakery Sun;0555 0142\n"
 )
-
-func signInMaintainer(t *testing.T) (*testutil.Server, *testutil.Client) {
-	t.Helper()
-	server := testutil.NewServer(t)
-	return server, server.SignIn(account.RoleMaintainer)
-}
 
 // sendFile imports into Shopping the rows that name no category.
 func sendFile(client *testutil.Client, path, content string, columns ...api.ColumnMapping) api.DirectoryImportReport {
@@ -42,7 +35,7 @@ func editEntry(client *testutil.Client, entry api.DirectoryEntry, option func(*a
 
 func TestPreview_StoresNothing(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 
 	actual := sendFile(maintainer, previewPath, bakeryCSV)
 
@@ -52,7 +45,7 @@ func TestPreview_StoresNothing(t *testing.T) {
 
 func TestPreview_RefusesAnUnknownCategory(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 	options := api.DirectoryImportOptions{CategoryID: new(uuid.New())}
 
 	maintainer.UploadWithOptions(previewPath, "shops.csv", []byte(bakeryCSV), options).RequireFieldError("categoryId")
@@ -60,7 +53,7 @@ func TestPreview_RefusesAnUnknownCategory(t *testing.T) {
 
 func TestApply_ChangesNothingTheSecondTime(t *testing.T) {
 	t.Parallel()
-	server, maintainer := signInMaintainer(t)
+	server, maintainer := testutil.NewServerWithMaintainer(t)
 	const content = "Name;Hours;Lat;Lng;Start\nFair;Mo-Fr 8-12;49.62;10.42;1.4.2027 18:00\n"
 	expected := importEntry(maintainer, content)
 	server.Clock.Advance(time.Minute)
@@ -73,7 +66,7 @@ func TestApply_ChangesNothingTheSecondTime(t *testing.T) {
 
 func TestApply_UpdatesTheEntryWithTheSameName(t *testing.T) {
 	t.Parallel()
-	server, maintainer := signInMaintainer(t)
+	server, maintainer := testutil.NewServerWithMaintainer(t)
 	expected := importEntry(maintainer, bakeryCSV)
 	server.Clock.Advance(time.Minute)
 	expected.Name, expected.Phone, expected.UpdatedAt = "BAKERY SUN", new("0555 0199"), server.Clock.Now()
@@ -87,7 +80,7 @@ func TestApply_UpdatesTheEntryWithTheSameName(t *testing.T) {
 
 func TestApply_KeepsValuesThatTheFileLeavesEmpty(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 	maintainer.CreateEntry(func(input *api.DirectoryEntryInput) { input.Address = new("School Lane 4") })
 
 	actual := importEntry(maintainer, "Name;Phone;Address\nBakery Sun;0555 0142;\n")
@@ -97,7 +90,7 @@ func TestApply_KeepsValuesThatTheFileLeavesEmpty(t *testing.T) {
 
 func TestApply_IsLogged(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 
 	importEntry(maintainer, bakeryCSV)
 
@@ -106,7 +99,7 @@ func TestApply_IsLogged(t *testing.T) {
 
 func TestApply_StoresNothingWhenTheTransactionFails(t *testing.T) {
 	t.Parallel()
-	server, maintainer := signInMaintainer(t)
+	server, maintainer := testutil.NewServerWithMaintainer(t)
 	server.DB.Exec("ALTER TABLE audit_entries ADD CHECK (false)")
 
 	maintainer.Upload(applyPath, "shops.csv", []byte("Name;Category\nBakery Sun;Shopping\n")).RequireStatus(http.StatusInternalServerError)
@@ -116,7 +109,7 @@ func TestApply_StoresNothingWhenTheTransactionFails(t *testing.T) {
 
 func TestPreview_ShowsTheManualCorrectionThatItOverwrites(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 	editEntry(maintainer, importEntry(maintainer, bakeryCSV), func(input *api.DirectoryEntryInput) { input.Phone = new("0555 0199") })
 
 	actual := sendFile(maintainer, previewPath, bakeryCSV).Rows[0]
@@ -127,7 +120,7 @@ func TestPreview_ShowsTheManualCorrectionThatItOverwrites(t *testing.T) {
 
 func TestPreview_IgnoresAManualEditOfAnotherField(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 	editEntry(maintainer, importEntry(maintainer, bakeryCSV), func(input *api.DirectoryEntryInput) {
 		input.Phone, input.Description = new("0555 0142"), new("Bread")
 	})
@@ -139,7 +132,7 @@ func TestPreview_IgnoresAManualEditOfAnotherField(t *testing.T) {
 
 func TestPreview_WarnsBeforeRestoringADeletedEntry(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 	maintainer.Delete("/directory/" + importEntry(maintainer, bakeryCSV).ID.String()).RequireStatus(http.StatusNoContent)
 
 	actual := sendFile(maintainer, previewPath, bakeryCSV).Rows[0]
@@ -150,7 +143,7 @@ func TestPreview_WarnsBeforeRestoringADeletedEntry(t *testing.T) {
 
 func TestApply_UndoesAManualRenameInsteadOfAddingADuplicate(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 	expected := importEntry(maintainer, bakeryCSV)
 	editEntry(maintainer, expected, func(input *api.DirectoryEntryInput) { input.Name = "Sun Bakery" })
 
@@ -162,7 +155,7 @@ func TestApply_UndoesAManualRenameInsteadOfAddingADuplicate(t *testing.T) {
 
 func TestApply_KeepsARenamedEntryThatTheFileAlsoLists(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 	editEntry(maintainer, importEntry(maintainer, bakeryCSV), func(input *api.DirectoryEntryInput) { input.Name = "Sun Bakery" })
 
 	actual := sendFile(maintainer, applyPath, bakeryCSV+"Sun Bakery;\n")
@@ -172,7 +165,7 @@ func TestApply_KeepsARenamedEntryThatTheFileAlsoLists(t *testing.T) {
 
 func TestPreview_SkipsARowThatMatchesSeveralEntries(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 	maintainer.CreateEntry()
 	maintainer.CreateEntry()
 

@@ -73,7 +73,7 @@ func (p *importPlanner) readRows(table spreadsheet.Table) []*rowReader {
 			isLastRow:   index == len(table.Rows)-1,
 		}
 		if slices.Equal(row.Cells, table.Header.Cells) {
-			reader.skip("repeated_header", nil)
+			reader.skipRow("repeated_header", nil)
 		}
 		reader.readEntry()
 		p.checkEntry(reader, row.Number)
@@ -91,10 +91,10 @@ func (p *importPlanner) checkEntry(reader *rowReader, rowNumber int) {
 	}
 	key := getKey(&reader.entry)
 	if firstRowNumber, found := p.rowNumbers[key]; found {
-		reader.skip("duplicate", apperror.Arguments{"Row": firstRowNumber})
+		reader.skipRow("duplicate", apperror.Arguments{"Row": firstRowNumber})
 	}
 	if len(p.stored.entriesByKey[key]) > 1 {
-		reader.skip("several_matches", nil)
+		reader.skipRow("several_matches", nil)
 	}
 	if !reader.isSkipped {
 		p.rowNumbers[key] = rowNumber
@@ -107,12 +107,12 @@ func (p *importPlanner) findCategory(reader *rowReader) uuid.UUID {
 		return *p.request.CategoryID
 	}
 	if label == "" {
-		reader.skip("no_category", nil)
+		reader.skipRow("no_category", nil)
 		return uuid.Nil
 	}
 	categoryID, found := p.stored.categoryIDs[normalizeCategory(label)]
 	if !found {
-		reader.skip("unknown_category", apperror.Arguments{"Value": label})
+		reader.skipRow("unknown_category", apperror.Arguments{"Value": label})
 	}
 	return categoryID
 }

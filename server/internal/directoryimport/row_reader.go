@@ -51,11 +51,11 @@ func (r *rowReader) readName() {
 	r.entry.Name = strings.Join(strings.Fields(r.texts[FieldName]), " ")
 	switch label := normalizeLabel(r.entry.Name); {
 	case label == "":
-		r.skip("no_name", nil)
+		r.skipRow("no_name", nil)
 	case r.isLastRow && slices.Contains(totalLabels, label):
-		r.skip("total", nil)
+		r.skipRow("total", nil)
 	case utf8.RuneCountInString(r.entry.Name) > r.maxLengths[FieldName]:
-		r.skip("name_too_long", apperror.Arguments{"Limit": r.maxLengths[FieldName]})
+		r.skipRow("name_too_long", apperror.Arguments{"Limit": r.maxLengths[FieldName]})
 	}
 }
 
@@ -65,7 +65,7 @@ func (r *rowReader) readValue(field Field, parse func(text string) (string, bool
 	}
 	value, isValid := parse(r.texts[field])
 	if !isValid {
-		r.noteUnreadable(field, r.texts[field])
+		r.addUnreadableNote(field, r.texts[field])
 		return ""
 	}
 	return r.limitLength(field, value)
@@ -92,7 +92,7 @@ func (r *rowReader) readLocation() {
 	if isLatitude && isLongitude && (latitude != 0 || longitude != 0) {
 		r.entry.Latitude, r.entry.Longitude = &latitude, &longitude
 	} else if text != "" {
-		r.noteUnreadable(FieldCoordinates, text)
+		r.addUnreadableNote(FieldCoordinates, text)
 	}
 }
 
@@ -109,7 +109,7 @@ func (r *rowReader) readOpeningHours() {
 func (r *rowReader) readEvent() {
 	if r.texts[FieldEventStart] == "" {
 		if r.texts[FieldEventEnd] != "" {
-			r.skip("no_start", nil)
+			r.skipRow("no_start", nil)
 		}
 		return
 	}
@@ -119,7 +119,7 @@ func (r *rowReader) readEvent() {
 	}
 	r.entry.Event = buildEvent(*start, r.readEventTime(FieldEventEnd, start.instant))
 	if r.entry.Event.EndsBeforeStart() {
-		r.skip("ends_before_start", apperror.Arguments{"Start": r.texts[FieldEventStart], "End": r.texts[FieldEventEnd]})
+		r.skipRow("ends_before_start", apperror.Arguments{"Start": r.texts[FieldEventStart], "End": r.texts[FieldEventEnd]})
 	}
 }
 
@@ -133,14 +133,14 @@ func (r *rowReader) readEventTime(field Field, defaultDay time.Time) *eventTime 
 	case err == nil:
 		return &parsed
 	case errors.Is(err, errAmbiguousDate):
-		r.skip("ambiguous_date", apperror.Arguments{"Value": r.texts[field]})
+		r.skipRow("ambiguous_date", apperror.Arguments{"Value": r.texts[field]})
 	default:
-		r.skip("unreadable_date", apperror.Arguments{"Value": r.texts[field]})
+		r.skipRow("unreadable_date", apperror.Arguments{"Value": r.texts[field]})
 	}
 	return nil
 }
 
-func (r *rowReader) noteUnreadable(field Field, text string) {
+func (r *rowReader) addUnreadableNote(field Field, text string) {
 	r.addNote("unreadable", apperror.Arguments{"Field": getFieldLabel(r.localizer, field), "Value": text})
 }
 
@@ -150,8 +150,8 @@ func (r *rowReader) addNote(note string, arguments apperror.Arguments) {
 	}
 }
 
-// skip replaces the notes with the first reason to skip the row.
-func (r *rowReader) skip(reason string, arguments apperror.Arguments) {
+// skipRow replaces the notes with the first reason to skip the row.
+func (r *rowReader) skipRow(reason string, arguments apperror.Arguments) {
 	if !r.isSkipped {
 		r.notes, r.isSkipped = []string{translateNote(r.localizer, reason, arguments)}, true
 	}

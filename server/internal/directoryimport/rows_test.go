@@ -15,7 +15,7 @@ import (
 
 func TestApply_ReadsGermanColumns(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 
 	actual := importEntry(maintainer, "Firma;Rubrik;Straße;Hausnr.;PLZ;Ort;Tel.;E-Mail;Homepage;Koordinaten;Öffnungszeiten\n"+
 		"Bäckerei;Gastronomie;Schulweg;4;01234;Au;Tel. 0555/0142;a@example.org;www.example.org;49,62 10,42;Sa 7-12 Uhr\n")
@@ -37,7 +37,7 @@ func TestApply_ReadsGermanColumns(t *testing.T) {
 
 func TestPreview_LetsTheMaintainerCorrectTheColumns(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 	expected := []api.ImportColumn{
 		{Index: 0, Header: "Name", Sample: "Ms Sun", Field: api.EntryFieldIgnore},
 		{Index: 1, Header: "Shop", Sample: "Bakery Sun", Field: api.EntryFieldName},
@@ -51,7 +51,7 @@ func TestPreview_LetsTheMaintainerCorrectTheColumns(t *testing.T) {
 
 func TestApply_DropsTheThousandsSeparatorOfAPostalCode(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 
 	actual := importEntry(maintainer, "Name;PLZ;Ort\nBakery Sun;91.234;Au\n")
 
@@ -60,7 +60,7 @@ func TestApply_DropsTheThousandsSeparatorOfAPostalCode(t *testing.T) {
 
 func TestApply_KeepsUnreadableHoursAsText(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 
 	row := sendFile(maintainer, applyPath, "Name;Hours\nKindergarten;07:30-16:30\n").Rows[0]
 
@@ -72,7 +72,7 @@ func TestApply_KeepsUnreadableHoursAsText(t *testing.T) {
 
 func TestApply_LeavesOutAndReportsUnreadableValues(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 	content := "Name;Phone;Email;Website;Lat;Lng;Address\nBakery Sun;4.9E+11;sun;javascript:alert(1);496.2;10.4;" + strings.Repeat("x", 201)
 
 	row := sendFile(maintainer, applyPath, content).Rows[0]
@@ -85,7 +85,7 @@ func TestApply_LeavesOutAndReportsUnreadableValues(t *testing.T) {
 
 func TestPreview_SaysWhyARowIsSkipped(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 	const header = "Name;Category;Start;End"
 	cases := map[string]string{
 		";Events":                            "no name",
@@ -112,7 +112,7 @@ func TestPreview_SaysWhyARowIsSkipped(t *testing.T) {
 
 func TestApply_ReadsEventTimesInTheMunicipalitysZone(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 	buildUTCTime := func(day, hour, minute int) *time.Time {
 		return new(time.Date(2027, time.May, day, hour, minute, 0, 0, time.UTC))
 	}
@@ -137,7 +137,7 @@ func TestApply_ReadsEventTimesInTheMunicipalitysZone(t *testing.T) {
 
 func TestApply_ReadsTheStoredValuesOfFormattedCells(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 	const twoDecimals, shortDate, timeOfDay = 2, 14, 20
 	workbook := excelize.NewFile()
 	require.NoError(t, workbook.SetSheetRow("Sheet1", "A1", &[]any{"Name", "Latitude", "Longitude", "Date", "Time"}))

@@ -54,7 +54,7 @@ func (r *Runner) Run(ctx context.Context) error {
 	mux := asynq.NewServeMux()
 	for _, job := range r.jobs {
 		mux.HandleFunc(job.Name, func(context.Context, *asynq.Task) error {
-			r.execute(ctx, job)
+			r.executeJob(ctx, job)
 			return nil
 		})
 	}
@@ -65,7 +65,7 @@ func (r *Runner) Run(ctx context.Context) error {
 
 	var schedulers sync.WaitGroup
 	for _, job := range r.jobs {
-		schedulers.Go(func() { r.schedule(ctx, job) })
+		schedulers.Go(func() { r.scheduleJob(ctx, job) })
 	}
 	schedulers.Wait()
 	return nil
@@ -82,15 +82,15 @@ func (r *Runner) RunAll(ctx context.Context) error {
 	return errors.Join(failures...)
 }
 
-// schedule enqueues job whenever it is due. While Redis is unavailable it runs the job itself, so
+// scheduleJob enqueues job whenever it is due. While Redis is unavailable it runs the job itself, so
 // that sign-in codes and scheduled news still go out.
-func (r *Runner) schedule(ctx context.Context, job *serialJob) {
+func (r *Runner) scheduleJob(ctx context.Context, job *serialJob) {
 	ticker := time.NewTicker(job.Interval)
 	defer ticker.Stop()
 	task := asynq.NewTask(job.Name, nil, asynq.Queue(r.queue), asynq.MaxRetry(0), asynq.Timeout(2*job.Timeout))
 	for ctx.Err() == nil {
 		if _, err := r.client.EnqueueContext(ctx, task); err != nil {
-			r.execute(ctx, job)
+			r.executeJob(ctx, job)
 		}
 		select {
 		case <-ticker.C:
@@ -100,7 +100,7 @@ func (r *Runner) schedule(ctx context.Context, job *serialJob) {
 	}
 }
 
-func (r *Runner) execute(ctx context.Context, job *serialJob) {
+func (r *Runner) executeJob(ctx context.Context, job *serialJob) {
 	defer func() {
 		if value := recover(); value != nil {
 			r.logger.Error("job panicked", "job", job.Name, "panic", value, "stack", string(debug.Stack()))

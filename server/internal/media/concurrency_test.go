@@ -25,7 +25,7 @@ func newConversionService(t *testing.T) (*Service, directory) {
 func startConversions(ctx context.Context, service *Service, dir directory, mediaType Type, count int) <-chan error {
 	results := make(chan error, count)
 	for range count {
-		go func() { results <- service.convert(ctx, dir, format{}, &File{Type: mediaType}) }()
+		go func() { results <- service.convertUpload(ctx, dir, format{}, &File{Type: mediaType}) }()
 	}
 	synctest.Wait()
 	return results

@@ -78,7 +78,7 @@ func TestDownload_StopsAtDeletion(t *testing.T) {
 	t.Parallel()
 	server, client := startServer(t)
 	file, url := publishImage(t, server, client)
-	download(server, url)
+	downloadContent(server, url)
 
 	require.NoError(t, media.Delete(server.DB, file.ID))
 

@@ -88,6 +88,6 @@ func TestThumbnails_OfADetailedPictureFitTheFirstScreen(t *testing.T) {
 
 	uploaded := upload(client, mediatest.Encode(t, noise, imaging.PNG))
 
-	actualBytes := len(download(server, uploaded.ThumbURL)) + 5*len(download(server, uploaded.SquareThumbURL))
+	actualBytes := len(downloadContent(server, uploaded.ThumbURL)) + 5*len(downloadContent(server, uploaded.SquareThumbURL))
 	assert.LessOrEqual(t, actualBytes, 120_000)
 }

@@ -41,7 +41,7 @@ func TestTranscode_EmitsThePostWithAPlayableVideo(t *testing.T) {
 	assert.Equal(t, post.ID, actual.ID)
 	assert.Equal(t, new(false), actual.Media.Processing)
 	assert.Nil(t, actual.Media.Unplayable)
-	assert.NotEmpty(t, download(server, actual.Media.URL))
+	assert.NotEmpty(t, downloadContent(server, actual.Media.URL))
 }
 
 func TestTranscode_EmitsThePostWithAnUnplayableVideoAfterTheLastFailure(t *testing.T) {
@@ -58,7 +58,7 @@ func TestTranscode_EmitsThePostWithAnUnplayableVideoAfterTheLastFailure(t *testi
 
 	actual := realtimetest.ReadPayload[api.Post](socket, "post:update").Media
 	assert.Equal(t, new(true), actual.Unplayable)
-	assert.NotEmpty(t, download(server, actual.ThumbURL))
+	assert.NotEmpty(t, downloadContent(server, actual.ThumbURL))
 }
 
 func TestTranscode_IsNotOverwrittenByTheEncoderOfAKilledServer(t *testing.T) {
@@ -74,7 +74,7 @@ func TestTranscode_IsNotOverwrittenByTheEncoderOfAKilledServer(t *testing.T) {
 	_, err = orphanedOutput.WriteString("late output")
 	require.NoError(t, err)
 
-	assert.False(t, bytes.Contains(download(server, post.Media.URL), []byte("late output")))
+	assert.False(t, bytes.Contains(downloadContent(server, post.Media.URL), []byte("late output")))
 }
 
 func TestCleanUp_RemovesADeletedVideoThatWaitsForTranscoding(t *testing.T) {

@@ -51,7 +51,7 @@ func (s *Service) Upload(ctx context.Context, request UploadRequest) (File, erro
 	}
 	file.IdempotencyKey = request.IdempotencyKey
 	if err := s.store(ctx, &file, detected, content); err != nil {
-		return s.discard(ctx, file, err)
+		return s.discardUpload(ctx, file, err)
 	}
 	if file.Status == StatusProcessing {
 		s.requestTranscode()
@@ -67,7 +67,7 @@ func (s *Service) store(ctx context.Context, file *File, detected format, conten
 	if err := receive(dir, content, file); err != nil {
 		return err
 	}
-	if err := s.convert(ctx, dir, detected, file); err != nil {
+	if err := s.convertUpload(ctx, dir, detected, file); err != nil {
 		return err
 	}
 	if err := syncDirectory(dir); err != nil {
@@ -81,9 +81,9 @@ func (s *Service) store(ctx context.Context, file *File, detected format, conten
 	})
 }
 
-// discard removes an upload that could not be stored because of cause. If it repeated an earlier
+// discardUpload removes an upload that could not be stored because of cause. If it repeated an earlier
 // upload, that one is returned.
-func (s *Service) discard(ctx context.Context, file File, cause error) (File, error) {
+func (s *Service) discardUpload(ctx context.Context, file File, cause error) (File, error) {
 	if err := s.remove(s.db.WithContext(context.WithoutCancel(ctx)), file.ID); err != nil {
 		return File{}, errors.Join(err, cause)
 	}
@@ -125,7 +125,7 @@ func describeReadError(err error) error {
 	return ErrUploadIncomplete.WithCause(err)
 }
 
-func (s *Service) convert(ctx context.Context, dir directory, detected format, file *File) error {
+func (s *Service) convertUpload(ctx context.Context, dir directory, detected format, file *File) error {
 	if file.Type == TypeDocument {
 		file.Status = StatusReady
 		return os.Rename(dir.getPath(variantUpload), dir.getPath(variantDocument))

@@ -25,7 +25,7 @@ import (
 	"belfry/server/internal/testutil"
 )
 
-func padTo(content []byte, byteCount int) []byte {
+func padContent(content []byte, byteCount int) []byte {
 	return slices.Concat(content, make([]byte, byteCount-len(content)))
 }
 
@@ -56,12 +56,12 @@ func TestUpload_RefusesAndLeavesNothing(t *testing.T) {
 		"empty file":       {"/media", nil, 422, "unsupported_media", "JPEG"},
 		"truncated JPEG":   {"/media", jpeg[:len(jpeg)/2], 422, "image_unreadable", "damaged"},
 		"61 megapixels":    {"/media", buildPNGHeader(10_000, 6_100), 422, "too_many_pixels", "60 megapixels"},
-		"oversized image":  {"/media", padTo(jpeg, limits.ImageBytes+1), 413, "image_too_large", "10 MB"},
+		"oversized image":  {"/media", padContent(jpeg, limits.ImageBytes+1), 413, "image_too_large", "10 MB"},
 		"damaged video":    {"/media", []byte(mp4Header), 422, "video_unreadable", "damaged"},
 		"90-second video":  {"/media", mediatest.Video(t, 90), 422, "video_too_long", "60 seconds"},
-		"oversized video":  {"/media", padTo([]byte(mp4Header), limits.VideoBytes+1), 413, "video_too_large", "100 MB"},
+		"oversized video":  {"/media", padContent([]byte(mp4Header), limits.VideoBytes+1), 413, "video_too_large", "100 MB"},
 		"picture as a PDF": {"/attachments", jpeg, 422, "unsupported_document", "JPG"},
-		"oversized PDF":    {"/attachments", padTo(pdf, limits.AttachmentBytes+1), 413, "document_too_large", "20 MB"},
+		"oversized PDF":    {"/attachments", padContent(pdf, limits.AttachmentBytes+1), 413, "document_too_large", "20 MB"},
 	}
 	for name, testCase := range cases {
 		t.Run(name, func(t *testing.T) {
@@ -78,7 +78,7 @@ func TestUpload_AcceptsAnImageOfExactlyTheLimit(t *testing.T) {
 	t.Parallel()
 	_, client := startServer(t)
 
-	response := client.Upload("/media", "photo.jpg", padTo(mediatest.JPEG(t, 60, 40), api.GetMediaLimits().ImageBytes))
+	response := client.Upload("/media", "photo.jpg", padContent(mediatest.JPEG(t, 60, 40), api.GetMediaLimits().ImageBytes))
 
 	response.RequireStatus(http.StatusCreated)
 }
@@ -113,7 +113,7 @@ func TestUpload_ReportsAFullDiskAndLeavesNothing(t *testing.T) {
 	_, err := server.App.Handlers.Media.Upload(t.Context(), media.UploadRequest{
 		UploaderID:    client.User.ID,
 		AcceptedTypes: []media.Type{media.TypeDocument},
-		Content:       io.MultiReader(bytes.NewReader(padTo([]byte(mediatest.PDF), 10_000)), fullDisk),
+		Content:       io.MultiReader(bytes.NewReader(padContent([]byte(mediatest.PDF), 10_000)), fullDisk),
 	})
 
 	require.ErrorIs(t, err, media.ErrStorageFull)

@@ -27,7 +27,7 @@ func probeTranscoded(t *testing.T, server *testutil.Server, video api.Media, ent
 	t.Helper()
 	server.RunJobs()
 	command := exec.CommandContext(t.Context(), "ffprobe", "-v", "error", "-show_entries", "stream="+entries, "-of", "csv=p=0", "-")
-	command.Stdin = bytes.NewReader(download(server, video.URL))
+	command.Stdin = bytes.NewReader(downloadContent(server, video.URL))
 	output, err := command.Output()
 	require.NoError(t, err)
 	return strings.TrimSpace(string(output))

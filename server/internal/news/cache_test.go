@@ -18,10 +18,10 @@ func TestCache_ShowsAWriteInTheNextReadOnAnotherInstance(t *testing.T) {
 	f.reader = f.StartInstance().Anonymous()
 	require.Empty(t, f.listTitles(""))
 
-	item := f.create(fields{"title": "Created"})
+	item := f.createItem(fields{"title": "Created"})
 	assert.Equal(t, []string{"Created"}, f.listTitles(""))
 
-	f.update(item, fields{"title": "Edited"})
+	f.updateItem(item, fields{"title": "Edited"})
 	assert.Equal(t, []string{"Edited"}, f.listTitles(""))
 
 	f.editor.Delete(getPath(item))
@@ -31,7 +31,7 @@ func TestCache_ShowsAWriteInTheNextReadOnAnotherInstance(t *testing.T) {
 func TestCache_ShowsTheEndOfAPin(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	item := f.create(fields{"pinned": true, "pinnedUntil": f.after(time.Hour)})
+	item := f.createItem(fields{"pinned": true, "pinnedUntil": f.getTimeAfter(time.Hour)})
 	require.True(t, testutil.Decode[api.NewsItem](f.reader.Get(getPath(item))).Pinned)
 
 	f.Clock.Set(*item.PinnedUntil)
@@ -42,8 +42,8 @@ func TestCache_ShowsTheEndOfAPin(t *testing.T) {
 func TestCache_ShowsTheEndOfAnAlert(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	alert := f.create(fields{"title": "Alert", "urgentUntil": f.after(time.Hour)})
-	f.create(fields{"title": "Newer"})
+	alert := f.createItem(fields{"title": "Alert", "urgentUntil": f.getTimeAfter(time.Hour)})
+	f.createItem(fields{"title": "Newer"})
 	require.Equal(t, []string{"Alert", "Newer"}, f.listTitles(""))
 
 	f.Clock.Set(*alert.UrgentUntil)
@@ -54,11 +54,11 @@ func TestCache_ShowsTheEndOfAnAlert(t *testing.T) {
 func TestCache_AnswersAnUnchangedRefreshWithoutABody(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	item := f.create(nil)
+	item := f.createItem(nil)
 
 	for _, path := range []string{"/news", "/news/manifest", getPath(item)} {
 		etag := f.reader.Get(path).Header.Get("ETag")
-		f.create(fields{"status": "draft"})
+		f.createItem(fields{"status": "draft"})
 
 		assert.Empty(t, f.reader.WithHeader("If-None-Match", etag).Get(path).RequireStatus(http.StatusNotModified).Body)
 	}
@@ -67,7 +67,7 @@ func TestCache_AnswersAnUnchangedRefreshWithoutABody(t *testing.T) {
 func TestCache_CompressesOnlyForAClientThatAcceptsIt(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	f.create(nil)
+	f.createItem(nil)
 
 	for acceptedEncoding, expected := range map[string]string{"br, gzip": "gzip", "identity": ""} {
 		actual := f.reader.WithHeader("Accept-Encoding", acceptedEncoding).Get("/news")

@@ -24,7 +24,7 @@ func (s *Service) Create(ctx context.Context, key idempotency.Key, input Input) 
 		if !isNew {
 			return findItem(tx, id)
 		}
-		return s.save(tx, Item{ID: id, AuthorID: &key.UserID, Status: StatusDraft}, key.UserID, input)
+		return s.saveItem(tx, Item{ID: id, AuthorID: &key.UserID, Status: StatusDraft}, key.UserID, input)
 	})
 }
 
@@ -44,7 +44,7 @@ func (s *Service) Update(ctx context.Context, key idempotency.Key, id uuid.UUID,
 		if item.Version != version {
 			return Item{}, apperror.ErrVersionConflict
 		}
-		return s.save(tx, item, key.UserID, input)
+		return s.saveItem(tx, item, key.UserID, input)
 	})
 }
 
@@ -84,7 +84,7 @@ func (s *Service) write(ctx context.Context, change func(tx *gorm.DB) (Item, err
 	return item, nil
 }
 
-func (s *Service) save(tx *gorm.DB, item Item, editorID uuid.UUID, input Input) (Item, error) {
+func (s *Service) saveItem(tx *gorm.DB, item Item, editorID uuid.UUID, input Input) (Item, error) {
 	now := s.now()
 	previousStatus := item.Status
 	input.applyTo(&item, now)

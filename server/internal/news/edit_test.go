@@ -20,7 +20,7 @@ func TestCreate_IsReadableWithoutAnAccount(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 
-	expected := f.create(fields{"villageIds": []string{"millfield"}})
+	expected := f.createItem(fields{"villageIds": []string{"millfield"}})
 
 	assert.Equal(t, expected, testutil.Decode[api.NewsItem](f.reader.Get(getPath(expected))))
 	assert.Equal(t, []api.NewsItem{expected}, testutil.Decode[api.NewsPage](f.reader.Get("/news")).Items)
@@ -29,7 +29,7 @@ func TestCreate_IsReadableWithoutAnAccount(t *testing.T) {
 func TestCreate_TrimsTheText(t *testing.T) {
 	t.Parallel()
 
-	actual := newFixture(t).create(fields{"title": " Spring\nmarket ", "body": " One\r\n\r\nTwo\n"})
+	actual := newFixture(t).createItem(fields{"title": " Spring\nmarket ", "body": " One\r\n\r\nTwo\n"})
 
 	assert.Equal(t, "Spring market", actual.Title)
 	assert.Equal(t, "One\n\nTwo", actual.Body)
@@ -39,7 +39,7 @@ func TestCreate_CountsCodePoints(t *testing.T) {
 	t.Parallel()
 	expected := strings.Repeat("🔔", 120)
 
-	actual := newFixture(t).create(fields{"title": expected, "body": strings.Repeat("🔔", 10_000)})
+	actual := newFixture(t).createItem(fields{"title": expected, "body": strings.Repeat("🔔", 10_000)})
 
 	assert.Equal(t, expected, actual.Title)
 }
@@ -56,10 +56,10 @@ func TestCreate_NamesTheInvalidField(t *testing.T) {
 		"blank body":           {fields{"body": "\n"}, "body"},
 		"unknown village":      {fields{"villageIds": []string{"atlantis"}}, "villageIds"},
 		"schedule has no time": {fields{"status": "scheduled"}, "publishAt"},
-		"schedule in the past": {fields{"status": "scheduled", "publishAt": f.after(-time.Hour)}, "publishAt"},
-		"pin already ended":    {fields{"pinned": true, "pinnedUntil": f.after(-time.Hour)}, "pinnedUntil"},
+		"schedule in the past": {fields{"status": "scheduled", "publishAt": f.getTimeAfter(-time.Hour)}, "publishAt"},
+		"pin already ended":    {fields{"pinned": true, "pinnedUntil": f.getTimeAfter(-time.Hour)}, "pinnedUntil"},
 		"alert ends before it starts": {
-			fields{"status": "scheduled", "publishAt": f.after(2 * time.Hour), "urgentUntil": f.after(time.Hour)}, "urgentUntil",
+			fields{"status": "scheduled", "publishAt": f.getTimeAfter(2 * time.Hour), "urgentUntil": f.getTimeAfter(time.Hour)}, "urgentUntil",
 		},
 	}
 	for name, testCase := range cases {
@@ -72,9 +72,9 @@ func TestCreate_NamesTheInvalidField(t *testing.T) {
 func TestCreate_CanBackdate(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	expected := f.after(-48 * time.Hour)
+	expected := f.getTimeAfter(-48 * time.Hour)
 
-	actual := f.create(fields{"publishAt": expected})
+	actual := f.createItem(fields{"publishAt": expected})
 
 	assert.Equal(t, &expected, actual.PublishAt)
 }
@@ -83,7 +83,7 @@ func TestCreate_NeverDatesAPublishedItemInTheFuture(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 
-	actual := f.create(fields{"publishAt": f.after(time.Hour)})
+	actual := f.createItem(fields{"publishAt": f.getTimeAfter(time.Hour)})
 
 	assert.Equal(t, new(f.Clock.Now()), actual.PublishAt)
 }
@@ -91,10 +91,10 @@ func TestCreate_NeverDatesAPublishedItemInTheFuture(t *testing.T) {
 func TestUpdate_KeepsThePublicationDate(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	item := f.create(nil)
+	item := f.createItem(nil)
 	f.Clock.Advance(time.Hour)
 
-	actual := f.update(item, fields{"title": "Corrected"})
+	actual := f.updateItem(item, fields{"title": "Corrected"})
 
 	assert.Equal(t, item.PublishAt, actual.PublishAt)
 	assert.Equal(t, f.Clock.Now(), actual.UpdatedAt)
@@ -103,9 +103,9 @@ func TestUpdate_KeepsThePublicationDate(t *testing.T) {
 func TestUpdate_ClearsFlagsThatAreLeftOut(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	item := f.create(fields{"pinned": true, "urgentUntil": f.after(time.Hour), "villageIds": []string{"ashgrove"}})
+	item := f.createItem(fields{"pinned": true, "urgentUntil": f.getTimeAfter(time.Hour), "villageIds": []string{"ashgrove"}})
 
-	actual := f.update(item, nil)
+	actual := f.updateItem(item, nil)
 
 	assert.False(t, actual.Pinned)
 	assert.Nil(t, actual.UrgentUntil)
@@ -115,8 +115,8 @@ func TestUpdate_ClearsFlagsThatAreLeftOut(t *testing.T) {
 func TestUpdate_RefusesAStaleVersion(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	item := f.create(nil)
-	f.update(item, fields{"title": "Colleague's title"})
+	item := f.createItem(nil)
+	f.updateItem(item, fields{"title": "Colleague's title"})
 
 	f.sendUpdate(item, fields{"title": "My title"}).RequireError(http.StatusConflict, "version_conflict")
 
@@ -126,11 +126,11 @@ func TestUpdate_RefusesAStaleVersion(t *testing.T) {
 func TestUpdate_AnswersARetryWithoutAConflict(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	item := f.create(nil)
+	item := f.createItem(nil)
 	f.editor = f.editor.WithHeader("Idempotency-Key", "save-1")
-	expected := f.update(item, fields{"title": "Corrected"})
+	expected := f.updateItem(item, fields{"title": "Corrected"})
 
-	actual := f.update(item, fields{"title": "Corrected"})
+	actual := f.updateItem(item, fields{"title": "Corrected"})
 
 	assert.Equal(t, expected, actual)
 }
@@ -138,7 +138,7 @@ func TestUpdate_AnswersARetryWithoutAConflict(t *testing.T) {
 func TestUpdate_AcceptsOneOfSeveralParallelSaves(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	item := f.create(nil)
+	item := f.createItem(nil)
 
 	statuses := make([]int, 4)
 	var saves sync.WaitGroup
@@ -153,7 +153,7 @@ func TestUpdate_AcceptsOneOfSeveralParallelSaves(t *testing.T) {
 func TestDelete_RemovesTheItem(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	item := f.create(nil)
+	item := f.createItem(nil)
 
 	f.editor.Delete(getPath(item)).RequireStatus(http.StatusNoContent)
 
@@ -163,7 +163,7 @@ func TestDelete_RemovesTheItem(t *testing.T) {
 func TestAuditLog_RecordsPublicationAndDeletionButNoEdit(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	item := f.update(f.update(f.create(fields{"status": "draft"}), nil), nil)
+	item := f.updateItem(f.updateItem(f.createItem(fields{"status": "draft"}), nil), nil)
 	f.editor.Delete(getPath(item))
 
 	actual := testutil.Decode[api.AuditEntryPage](f.SignIn(account.RoleMaintainer).Get("/manage/log")).Items
@@ -177,7 +177,7 @@ func TestAuditLog_RecordsPublicationAndDeletionButNoEdit(t *testing.T) {
 func TestDeleteAccount_KeepsTheEditorsNewsWithoutAuthor(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	item := f.create(nil)
+	item := f.createItem(nil)
 	f.reader.Get(getPath(item))
 
 	f.editor.Delete("/me").RequireStatus(http.StatusNoContent)
@@ -188,7 +188,7 @@ func TestDeleteAccount_KeepsTheEditorsNewsWithoutAuthor(t *testing.T) {
 func TestExport_NamesTheEditorsNews(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	item := f.create(nil)
+	item := f.createItem(nil)
 
 	actual := f.editor.Get("/me/export").RequireStatus(http.StatusOK)
 

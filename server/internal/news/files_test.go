@@ -29,7 +29,7 @@ func TestFiles_OfAPublishedItemArePublic(t *testing.T) {
 	f := newFixture(t)
 	attachment := api.AttachmentInput{ID: mediatest.UploadPDF(f.editor).ID, Name: "Stall plan"}
 
-	item := f.create(fields{"images": listImages(f.uploadImage("Stalls")), "attachments": []api.AttachmentInput{attachment}})
+	item := f.createItem(fields{"images": listImages(f.uploadImage("Stalls")), "attachments": []api.AttachmentInput{attachment}})
 
 	assert.NotContains(t, item.ImageUrls[0], "signature")
 	f.reader.Get(item.ImageUrls[0]).RequireStatus(http.StatusOK)
@@ -41,9 +41,9 @@ func TestFiles_NeedASignatureOnceTheItemIsUnpublished(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	images := listImages(f.uploadImage(""))
-	published := f.create(fields{"images": images})
+	published := f.createItem(fields{"images": images})
 
-	draft := f.update(published, fields{"status": "draft", "images": images})
+	draft := f.updateItem(published, fields{"status": "draft", "images": images})
 
 	f.reader.Get(published.ImageUrls[0]).RequireStatus(http.StatusNotFound)
 	f.reader.Get(draft.ImageUrls[0]).RequireStatus(http.StatusOK)
@@ -52,7 +52,7 @@ func TestFiles_NeedASignatureOnceTheItemIsUnpublished(t *testing.T) {
 func TestFiles_BecomePublicOnSchedule(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	item := f.schedule(fields{"images": listImages(f.uploadImage(""))})
+	item := f.scheduleItem(fields{"images": listImages(f.uploadImage(""))})
 
 	f.Clock.Advance(time.Hour)
 	f.RunJobs()
@@ -65,10 +65,10 @@ func TestFiles_CanBeReorderedByAColleague(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	first, second := f.uploadImage("First"), f.uploadImage("Second")
-	item := f.create(fields{"images": listImages(first, second)})
+	item := f.createItem(fields{"images": listImages(first, second)})
 	f.editor = f.SignIn(account.RoleEditor)
 
-	actual := f.update(item, fields{"images": listImages(second, first)})
+	actual := f.updateItem(item, fields{"images": listImages(second, first)})
 
 	require.Len(t, actual.Images, 2)
 	assert.Equal(t, []string{"Second", "First"}, []string{actual.Images[0].Description, actual.Images[1].Description})
@@ -78,9 +78,9 @@ func TestFiles_ThatAnUpdateLeavesOutAreRemoved(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	kept := f.uploadImage("")
-	item := f.create(fields{"images": listImages(f.uploadImage(""), kept)})
+	item := f.createItem(fields{"images": listImages(f.uploadImage(""), kept)})
 
-	f.update(item, fields{"images": listImages(kept)})
+	f.updateItem(item, fields{"images": listImages(kept)})
 	f.RunJobs()
 
 	f.reader.Get(item.ImageUrls[0]).RequireStatus(http.StatusNotFound)
@@ -90,7 +90,7 @@ func TestFiles_ThatAnUpdateLeavesOutAreRemoved(t *testing.T) {
 func TestFiles_AreRemovedWithTheItem(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	item := f.create(fields{"images": listImages(f.uploadImage(""))})
+	item := f.createItem(fields{"images": listImages(f.uploadImage(""))})
 
 	f.editor.Delete(getPath(item))
 	f.RunJobs()
@@ -102,7 +102,7 @@ func TestFiles_MustBeTheEditorsUnusedUploadsOfTheRightType(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	valid, used := f.uploadImage(""), f.uploadImage("")
-	f.create(fields{"images": listImages(used)})
+	f.createItem(fields{"images": listImages(used)})
 	invalidImages := map[string]api.NewsImageInput{
 		"another user's": {ID: mediatest.UploadImage(t, f.SignIn(account.RoleResident)).ID},
 		"already used":   used,
@@ -124,7 +124,7 @@ func TestFiles_OfAnItemThatIsUnpublishedDuringAReadAreNotSigned(t *testing.T) {
 		t.Run(route, func(t *testing.T) {
 			t.Parallel()
 			f := newFixture(t)
-			item := f.create(fields{"images": []api.NewsImageInput{f.uploadImage("Plan")}})
+			item := f.createItem(fields{"images": []api.NewsImageInput{f.uploadImage("Plan")}})
 			unpublishing := f.LockTable("news_files")
 			read := testutil.SendInBackground(func() *testutil.Response {
 				return f.reader.Get(strings.Replace(route, "ID", item.ID.String(), 1))

@@ -32,7 +32,7 @@ func (f fixture) createMany(prefix string, count int, overrides fields) []string
 	for index := range count {
 		input := buildInput(overrides)
 		input["title"] = prefix + strconv.Itoa(index)
-		titles[count-1-index] = f.create(input).Title
+		titles[count-1-index] = f.createItem(input).Title
 	}
 	return titles
 }
@@ -40,11 +40,11 @@ func (f fixture) createMany(prefix string, count int, overrides fields) []string
 func TestList_PutsAlertsThenPinsBeforeTheLatest(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	f.create(fields{"title": "Pinned alert", "pinned": true, "urgentUntil": f.after(time.Hour)})
-	f.create(fields{"title": "Old pin", "pinned": true})
-	f.create(fields{"title": "Old"})
-	f.create(fields{"title": "New pin", "pinned": true, "pinnedUntil": f.after(time.Hour)})
-	f.create(fields{"title": "New"})
+	f.createItem(fields{"title": "Pinned alert", "pinned": true, "urgentUntil": f.getTimeAfter(time.Hour)})
+	f.createItem(fields{"title": "Old pin", "pinned": true})
+	f.createItem(fields{"title": "Old"})
+	f.createItem(fields{"title": "New pin", "pinned": true, "pinnedUntil": f.getTimeAfter(time.Hour)})
+	f.createItem(fields{"title": "New"})
 
 	assert.Equal(t, []string{"Pinned alert", "New pin", "Old pin", "New", "Old"}, f.listTitles(""))
 }
@@ -53,7 +53,7 @@ func TestUnpublishedItems_AppearInNoPublicResponse(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 
-	for _, item := range []api.NewsItem{f.create(fields{"status": "draft", "pinned": true}), f.schedule(nil)} {
+	for _, item := range []api.NewsItem{f.createItem(fields{"status": "draft", "pinned": true}), f.scheduleItem(nil)} {
 		id := item.ID.String()
 		for _, path := range []string{"/news", "/news?q=market", "/news?ids=" + id, "/news/manifest", "/news/manifest?ids=" + id, "/feeds/news.atom"} {
 			assert.NotContains(t, string(f.reader.Get(path).RequireStatus(http.StatusOK).Body), id, path)
@@ -89,7 +89,7 @@ func TestList_RepeatsNothingWhenNewsArrivesBetweenPages(t *testing.T) {
 	f := newFixture(t)
 	expected := f.createMany("Item ", 25, nil)
 
-	assert.Equal(t, expected, f.readAllTitles(func() { f.create(nil) }))
+	assert.Equal(t, expected, f.readAllTitles(func() { f.createItem(nil) }))
 }
 
 func TestList_RefusesAForgedCursor(t *testing.T) {
@@ -104,11 +104,11 @@ func TestList_RefusesAForgedCursor(t *testing.T) {
 func TestList_ForAVillageKeepsGeneralNewsAndEveryAlert(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	f.create(fields{"title": "General"})
-	f.create(fields{"title": "Millfield", "villageIds": []string{"millfield", "ammerbrook"}})
-	f.create(fields{"title": "Millfield draft", "villageIds": []string{"millfield"}, "status": "draft"})
-	f.create(fields{"title": "Ashgrove", "villageIds": []string{"ashgrove"}})
-	f.create(fields{"title": "Ashgrove alert", "villageIds": []string{"ashgrove"}, "urgentUntil": f.after(time.Hour)})
+	f.createItem(fields{"title": "General"})
+	f.createItem(fields{"title": "Millfield", "villageIds": []string{"millfield", "ammerbrook"}})
+	f.createItem(fields{"title": "Millfield draft", "villageIds": []string{"millfield"}, "status": "draft"})
+	f.createItem(fields{"title": "Ashgrove", "villageIds": []string{"ashgrove"}})
+	f.createItem(fields{"title": "Ashgrove alert", "villageIds": []string{"ashgrove"}, "urgentUntil": f.getTimeAfter(time.Hour)})
 
 	assert.Equal(t, []string{"Ashgrove alert", "Millfield", "General"}, f.listTitles("?villageId=millfield"))
 }
@@ -116,8 +116,8 @@ func TestList_ForAVillageKeepsGeneralNewsAndEveryAlert(t *testing.T) {
 func TestList_Searches(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	f.create(fields{"title": "Café", "body": "Opens in the Mühlstraße with 10% off."})
-	f.create(fields{"title": "Bus", "body": "Line 10 stops at the cafe."})
+	f.createItem(fields{"title": "Café", "body": "Opens in the Mühlstraße with 10% off."})
+	f.createItem(fields{"title": "Bus", "body": "Line 10 stops at the cafe."})
 	cases := map[string]struct {
 		search   string
 		expected []string
@@ -138,7 +138,7 @@ func TestList_Searches(t *testing.T) {
 func TestList_SelectsByIDs(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	first, _, third := f.create(fields{"title": "First"}), f.create(nil), f.create(fields{"title": "Third"})
+	first, _, third := f.createItem(fields{"title": "First"}), f.createItem(nil), f.createItem(fields{"title": "Third"})
 
 	assert.Equal(t, []string{"Third", "First"}, f.listTitles("?ids="+first.ID.String()+","+third.ID.String()))
 }
@@ -146,7 +146,7 @@ func TestList_SelectsByIDs(t *testing.T) {
 func TestManifest_HoldsThePinsAndTheNewestFifty(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	pin := f.update(f.create(nil), fields{"pinned": true})
+	pin := f.updateItem(f.createItem(nil), fields{"pinned": true})
 	f.createMany("Item ", 51, nil)
 
 	actual := testutil.Decode[api.NewsManifest](f.reader.Get("/news/manifest")).Items
@@ -158,9 +158,9 @@ func TestManifest_HoldsThePinsAndTheNewestFifty(t *testing.T) {
 func TestManagedList_HoldsOneStatusInItsOrder(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	f.create(fields{"title": "Published"})
-	f.schedule(fields{"title": "Later", "publishAt": f.after(2 * time.Hour)})
-	f.schedule(fields{"title": "Next"})
+	f.createItem(fields{"title": "Published"})
+	f.scheduleItem(fields{"title": "Later", "publishAt": f.getTimeAfter(2 * time.Hour)})
+	f.scheduleItem(fields{"title": "Next"})
 	f.createMany("Draft ", 2, fields{"status": "draft"})
 
 	for status, expected := range map[string][]string{

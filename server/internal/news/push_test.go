@@ -42,13 +42,13 @@ func (f fixture) registerDevice(villageID string) device {
 	return registered
 }
 
-func (d device) fetch() []api.Notification {
+func (d device) fetchNotifications() []api.Notification {
 	return testutil.Decode[api.ListNotifications200JSONResponse](d.client.Get(d.path + "/notifications")).Items
 }
 
 // receive fetches and acknowledges the pending notifications, and returns their number.
 func (d device) receive() int {
-	notifications := d.fetch()
+	notifications := d.fetchNotifications()
 	for _, notification := range notifications {
 		d.client.Delete(d.path + "/notifications/" + notification.ID.String()).RequireStatus(http.StatusNoContent)
 	}
@@ -67,9 +67,9 @@ func TestPush_OpensTheItem(t *testing.T) {
 	f := newFixture(t)
 	phone := f.registerDevice("")
 
-	item := f.create(withPush)
+	item := f.createItem(withPush)
 
-	actual := phone.fetch()
+	actual := phone.fetchNotifications()
 	require.Len(t, actual, 1)
 	assert.Equal(t, &item.ID, actual[0].NewsID)
 	assert.Equal(t, item.Title, actual[0].Title)
@@ -80,11 +80,11 @@ func TestPush_CarriesACorrectionToADeviceThatHasNotFetchedIt(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	phone := f.registerDevice("")
-	item := f.create(fields{"sendPush": true, "title": "Fine for Jonas B.", "body": "Jonas B. has been fined."})
+	item := f.createItem(fields{"sendPush": true, "title": "Fine for Jonas B.", "body": "Jonas B. has been fined."})
 
-	f.update(item, fields{"title": "Fine issued", "body": "A resident has been fined."})
+	f.updateItem(item, fields{"title": "Fine issued", "body": "A resident has been fined."})
 
-	actual := phone.fetch()
+	actual := phone.fetchNotifications()
 	require.Len(t, actual, 1)
 	assert.Equal(t, []string{"Fine issued", "A resident has been fined."}, []string{actual[0].Title, actual[0].Body})
 }
@@ -94,7 +94,7 @@ func TestPush_GoesToTheItemsVillagesAndToDevicesWithoutOne(t *testing.T) {
 	f := newFixture(t)
 	inMillfield, inAshgrove, anywhere := f.registerDevice("millfield"), f.registerDevice("ashgrove"), f.registerDevice("")
 
-	f.create(fields{"sendPush": true, "villageIds": []string{"millfield"}})
+	f.createItem(fields{"sendPush": true, "villageIds": []string{"millfield"}})
 
 	assert.Equal(t, []int{1, 0, 1}, []int{inMillfield.receive(), inAshgrove.receive(), anywhere.receive()})
 }
@@ -104,7 +104,7 @@ func TestPush_OfAnAlertGoesToEveryVillage(t *testing.T) {
 	f := newFixture(t)
 	inAshgrove := f.registerDevice("ashgrove")
 
-	f.create(fields{"sendPush": true, "villageIds": []string{"millfield"}, "urgentUntil": f.after(time.Hour)})
+	f.createItem(fields{"sendPush": true, "villageIds": []string{"millfield"}, "urgentUntil": f.getTimeAfter(time.Hour)})
 
 	assert.Equal(t, 1, inAshgrove.receive())
 }
@@ -112,16 +112,16 @@ func TestPush_OfAnAlertGoesToEveryVillage(t *testing.T) {
 func TestPush_IsNotSent(t *testing.T) {
 	t.Parallel()
 	scenarios := map[string]func(f fixture){
-		"unless asked for": func(f fixture) { f.create(nil) },
+		"unless asked for": func(f fixture) { f.createItem(nil) },
 		"for a draft": func(f fixture) {
-			f.create(fields{"sendPush": true, "status": "draft", "publishAt": f.after(time.Hour)})
+			f.createItem(fields{"sendPush": true, "status": "draft", "publishAt": f.getTimeAfter(time.Hour)})
 		},
-		"when asked for afterwards": func(f fixture) { f.update(f.create(nil), withPush) },
-		"on a second publication":   func(f fixture) { f.update(f.update(f.create(nil), fields{"status": "draft"}), withPush) },
-		"for a cancelled schedule":  func(f fixture) { f.update(f.schedule(withPush), fields{"sendPush": true, "status": "draft"}) },
-		"for a deleted schedule":    func(f fixture) { f.editor.Delete(getPath(f.schedule(withPush))) },
-		"if deleted before a fetch": func(f fixture) { f.editor.Delete(getPath(f.create(withPush))) },
-		"while unpublished":         func(f fixture) { f.update(f.create(withPush), fields{"status": "draft"}) },
+		"when asked for afterwards": func(f fixture) { f.updateItem(f.createItem(nil), withPush) },
+		"on a second publication":   func(f fixture) { f.updateItem(f.updateItem(f.createItem(nil), fields{"status": "draft"}), withPush) },
+		"for a cancelled schedule":  func(f fixture) { f.updateItem(f.scheduleItem(withPush), fields{"sendPush": true, "status": "draft"}) },
+		"for a deleted schedule":    func(f fixture) { f.editor.Delete(getPath(f.scheduleItem(withPush))) },
+		"if deleted before a fetch": func(f fixture) { f.editor.Delete(getPath(f.createItem(withPush))) },
+		"while unpublished":         func(f fixture) { f.updateItem(f.createItem(withPush), fields{"status": "draft"}) },
 	}
 	for name, runScenario := range scenarios {
 		t.Run(name, func(t *testing.T) {
@@ -133,7 +133,7 @@ func TestPush_IsNotSent(t *testing.T) {
 			f.Clock.Advance(time.Hour)
 			f.RunJobs()
 
-			assert.Empty(t, phone.fetch())
+			assert.Empty(t, phone.fetchNotifications())
 		})
 	}
 }
@@ -141,12 +141,14 @@ func TestPush_IsNotSent(t *testing.T) {
 func TestPush_IsNotRepeated(t *testing.T) {
 	t.Parallel()
 	scenarios := map[string]func(f fixture, item api.NewsItem){
-		"by an edit":            func(f fixture, item api.NewsItem) { f.update(item, withPush) },
-		"by publishing again":   func(f fixture, item api.NewsItem) { f.update(f.update(item, fields{"status": "draft"}), withPush) },
+		"by an edit": func(f fixture, item api.NewsItem) { f.updateItem(item, withPush) },
+		"by publishing again": func(f fixture, item api.NewsItem) {
+			f.updateItem(f.updateItem(item, fields{"status": "draft"}), withPush)
+		},
 		"by a repeated job run": func(f fixture, _ api.NewsItem) { f.RunJobs() },
 		"by a flushed Redis":    func(f fixture, _ api.NewsItem) { f.FlushRedis() },
 		"by scheduling again": func(f fixture, item api.NewsItem) {
-			f.update(item, fields{"sendPush": true, "status": "scheduled", "publishAt": f.after(time.Hour)})
+			f.updateItem(item, fields{"sendPush": true, "status": "scheduled", "publishAt": f.getTimeAfter(time.Hour)})
 		},
 	}
 	for name, runScenario := range scenarios {
@@ -154,14 +156,14 @@ func TestPush_IsNotRepeated(t *testing.T) {
 			t.Parallel()
 			f := newFixture(t)
 			phone := f.registerDevice("")
-			item := f.create(withPush)
+			item := f.createItem(withPush)
 			require.Equal(t, 1, phone.receive())
 
 			runScenario(f, item)
 			f.Clock.Advance(time.Hour)
 			f.RunJobs()
 
-			assert.Empty(t, phone.fetch())
+			assert.Empty(t, phone.fetchNotifications())
 		})
 	}
 }
@@ -172,7 +174,7 @@ func TestPush_IsSentOnceForARetriedRequest(t *testing.T) {
 	phone := f.registerDevice("")
 	f.editor = f.editor.WithHeader("Idempotency-Key", "draft-1")
 
-	first, retry := f.create(withPush), f.create(withPush)
+	first, retry := f.createItem(withPush), f.createItem(withPush)
 
 	assert.Equal(t, first.ID, retry.ID)
 	assert.Equal(t, 1, phone.receive())
@@ -183,7 +185,7 @@ func TestPush_IsNotLostByUnpublishingAndPublishingAgain(t *testing.T) {
 	f := newFixture(t)
 	phone := f.registerDevice("")
 
-	f.update(f.update(f.create(withPush), fields{"status": "draft"}), nil)
+	f.updateItem(f.updateItem(f.createItem(withPush), fields{"status": "draft"}), nil)
 
 	assert.Equal(t, 1, phone.receive())
 }
@@ -192,7 +194,7 @@ func TestPush_IsNotLostByAFlushedRedis(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	phone := f.registerDevice("")
-	item := f.schedule(withPush)
+	item := f.scheduleItem(withPush)
 
 	f.FlushRedis()
 	f.Clock.Advance(time.Hour)
@@ -205,7 +207,7 @@ func TestPush_IsNotLostWhileRedisIsDown(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t, testutil.WithoutRedis(t))
 	phone := f.registerDevice("")
-	item := f.schedule(withPush)
+	item := f.scheduleItem(withPush)
 
 	f.Clock.Advance(time.Hour)
 	f.waitUntilPublished(item)
@@ -218,7 +220,7 @@ func TestPush_IsSentOnceByTwoInstances(t *testing.T) {
 	f := newFixture(t)
 	phone := f.registerDevice("")
 	const itemCount = 10
-	f.createMany("Item ", itemCount, fields{"sendPush": true, "status": "scheduled", "publishAt": f.after(time.Hour)})
+	f.createMany("Item ", itemCount, fields{"sendPush": true, "status": "scheduled", "publishAt": f.getTimeAfter(time.Hour)})
 	second := f.StartInstance()
 
 	f.Clock.Advance(time.Hour)
@@ -235,11 +237,11 @@ func TestPush_IsSentOnceAfterACrashMidSend(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	phone := f.registerDevice("")
-	f.schedule(withPush)
-	inOneHour := func() time.Time { return f.after(time.Hour) }
+	f.scheduleItem(withPush)
+	inOneHour := func() time.Time { return f.getTimeAfter(time.Hour) }
 	crashing := news.NewService(f.DB, inOneHour, f.App.Handlers.Municipality, crashingSender{f.App.Handlers.PushSender})
 	require.ErrorIs(t, crashing.PublishDue(t.Context()), errCrashed)
-	require.Empty(t, phone.fetch())
+	require.Empty(t, phone.fetchNotifications())
 
 	f.Clock.Advance(time.Hour)
 	f.RunJobs()
@@ -264,7 +266,7 @@ func TestDelivery_CountsAcknowledgements(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	phone, _ := f.registerDevice(""), f.registerDevice("")
-	item := f.create(withPush)
+	item := f.createItem(withPush)
 
 	phone.receive()
 

@@ -14,7 +14,7 @@ import (
 func TestSchedule_DoesNotPublishEarly(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	item := f.schedule(nil)
+	item := f.scheduleItem(nil)
 
 	f.Clock.Set(item.PublishAt.Add(-time.Microsecond))
 	f.RunJobs()
@@ -25,7 +25,7 @@ func TestSchedule_DoesNotPublishEarly(t *testing.T) {
 func TestSchedule_PublishesByItselfWithTheScheduledDate(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	item := f.schedule(nil)
+	item := f.scheduleItem(nil)
 
 	f.Clock.Advance(2 * time.Hour)
 	f.waitUntilPublished(item)
@@ -36,7 +36,7 @@ func TestSchedule_PublishesByItselfWithTheScheduledDate(t *testing.T) {
 func TestSchedule_PublishesOnRestart(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	item := f.schedule(nil)
+	item := f.scheduleItem(nil)
 	f.Stop()
 	f.Clock.Advance(time.Hour)
 
@@ -48,7 +48,7 @@ func TestSchedule_PublishesOnRestart(t *testing.T) {
 func TestSchedule_MakesAnOpenEditorsVersionStale(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	item := f.schedule(nil)
+	item := f.scheduleItem(nil)
 
 	f.Clock.Advance(time.Hour)
 	f.RunJobs()

@@ -113,6 +113,6 @@ func (d device) listTitles() []string {
 	return titles
 }
 
-func (d device) acknowledge(notification api.Notification) {
+func (d device) acknowledgeNotification(notification api.Notification) {
 	d.anonymous.Delete(d.path + "/notifications/" + notification.ID.String()).RequireStatus(http.StatusNoContent)
 }

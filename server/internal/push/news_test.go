@@ -10,7 +10,7 @@ import (
 	"belfry/server/internal/testutil"
 )
 
-func forMillfield(input *api.NewsInput) {
+func withMillfieldAudience(input *api.NewsInput) {
 	input.VillageIds = &api.VillageIds{"millfield"}
 }
 
@@ -23,7 +23,7 @@ func TestSendNews_SkipsADeviceInTheItemsVillageWithTheTopicOff(t *testing.T) {
 	f := newFixture(t)
 	device := f.registerDevice(f.Anonymous(), withVillage("millfield"), withTopics(api.PushTopicWaste))
 
-	f.publishNews("Market", forMillfield)
+	f.publishNews("Market", withMillfieldAudience)
 
 	require.Empty(t, device.listTitles())
 }
@@ -44,8 +44,8 @@ func TestGetNewsDelivery_CountsEachAcknowledgingDeviceOnce(t *testing.T) {
 	item := f.publishNews("Market")
 	notification := device.listNotifications()[0]
 
-	device.acknowledge(notification)
-	device.acknowledge(notification)
+	device.acknowledgeNotification(notification)
+	device.acknowledgeNotification(notification)
 
 	require.Equal(t, api.PushDelivery{DeviceCount: 2, DeliveredCount: 1}, f.getDelivery(item))
 }

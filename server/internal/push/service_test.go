@@ -69,7 +69,7 @@ func TestListNotifications_ListsOldestFirstUntilAcknowledged(t *testing.T) {
 		f.publishNews(title)
 	}
 
-	device.acknowledge(device.listNotifications()[1])
+	device.acknowledgeNotification(device.listNotifications()[1])
 
 	require.Equal(t, []string{"First", "Third"}, device.listTitles())
 }
@@ -95,7 +95,7 @@ func TestAcknowledgeNotification_LeavesItPendingOnOtherDevices(t *testing.T) {
 	device, otherDevice := f.registerDevice(f.Anonymous()), f.registerDevice(f.Anonymous())
 	f.publishNews("Market")
 
-	device.acknowledge(device.listNotifications()[0])
+	device.acknowledgeNotification(device.listNotifications()[0])
 
 	require.Equal(t, []string{"Market"}, otherDevice.listTitles())
 }

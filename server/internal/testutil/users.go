@@ -5,6 +5,7 @@ import (
 	"net/http"
 	"strings"
 	"sync"
+	"testing"
 	"time"
 
 	"github.com/google/uuid"
@@ -42,6 +43,13 @@ func (s *Server) SignIn(role account.Role, options ...func(*account.User)) *Clie
 	client.User = user
 	client.session = &clientSession{grant: grant, issuedAt: s.Clock.Now()}
 	return client
+}
+
+// NewServerWithMaintainer is NewServer with the client of a signed-in maintainer.
+func NewServerWithMaintainer(t *testing.T) (*Server, *Client) {
+	t.Helper()
+	server := NewServer(t)
+	return server, server.SignIn(account.RoleMaintainer)
 }
 
 // Blocked is an option of SignIn.

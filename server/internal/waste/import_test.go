@@ -43,7 +43,7 @@ func importPaperCollection(client *testutil.Client) string {
 
 func TestPreviewImport_ListsSummariesBeforeVillagesAreChosen(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 	expected := `{"counts":{"added":0,"changed":0,"skipped":0,"unchanged":0},"rows":[],"summaries":[
 		{"text":"Ostern","dates":["2027-04-01"],"types":[]},
 		{"text":"Papier/Bio","dates":["2027-04-01"],"types":["organic","paper"]}]}`
@@ -55,7 +55,7 @@ func TestPreviewImport_ListsSummariesBeforeVillagesAreChosen(t *testing.T) {
 
 func TestPreviewImport_ReportsRowsWithoutStoringThem(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 	expected := []api.ImportRow{
 		{Label: "1 Apr 2027 · Paper bin · Millfield", Outcome: api.ImportOutcomeAdded, Notes: []string{}},
 		{Label: "1 Apr 2027 · Ostern", Outcome: api.ImportOutcomeSkipped, Notes: []string{"No waste type is chosen for this text."}},
@@ -69,7 +69,7 @@ func TestPreviewImport_ReportsRowsWithoutStoringThem(t *testing.T) {
 
 func TestApplyImport_FollowsTheMaintainersMappingForEachVillage(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 	options := api.WasteImportOptions{
 		VillageIds: []string{"millfield", "ashgrove"},
 		Mappings: &[]api.WasteMapping{
@@ -85,7 +85,7 @@ func TestApplyImport_FollowsTheMaintainersMappingForEachVillage(t *testing.T) {
 
 func TestApplyImport_ChangesNothingTheSecondTime(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 	importPaperCollection(maintainer)
 	expected := maintainer.Get("/waste-collections").Body
 
@@ -97,7 +97,7 @@ func TestApplyImport_ChangesNothingTheSecondTime(t *testing.T) {
 
 func TestPreviewImport_WarnsBeforeRestoringARemovedDate(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 	maintainer.Delete(importPaperCollection(maintainer)).RequireStatus(http.StatusNoContent)
 
 	actual := sendCalendar(maintainer, previewPath, paperCalendar, forMillfield).Rows[0]
@@ -108,7 +108,7 @@ func TestPreviewImport_WarnsBeforeRestoringARemovedDate(t *testing.T) {
 
 func TestApplyImport_ReportsAndUndoesAManualMove(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 	maintainer.Put(importPaperCollection(maintainer), buildPaperCollection("millfield", "2027-04-02")).RequireStatus(http.StatusOK)
 
 	actual := sendCalendar(maintainer, applyPath, paperCalendar, forMillfield).Rows[0]
@@ -120,7 +120,7 @@ func TestApplyImport_ReportsAndUndoesAManualMove(t *testing.T) {
 
 func TestApplyImport_KeepsDatesThatTheFileLacks(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 	createPaperCollection(maintainer, "millfield", "2027-05-01")
 
 	importPaperCollection(maintainer)
@@ -130,7 +130,7 @@ func TestApplyImport_KeepsDatesThatTheFileLacks(t *testing.T) {
 
 func TestApplyImport_IsLogged(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 
 	importPaperCollection(maintainer)
 
@@ -141,7 +141,7 @@ func TestApplyImport_IsLogged(t *testing.T) {
 
 func TestApplyImport_RequiresAKnownVillage(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 
 	for _, villageIDs := range [][]string{{}, {"atlantis"}} {
 		maintainer.UploadWithOptions(applyPath, "waste.ics", paperCalendar, api.WasteImportOptions{VillageIds: villageIDs}).RequireFieldError("villageIds")
@@ -150,7 +150,7 @@ func TestApplyImport_RequiresAKnownVillage(t *testing.T) {
 
 func TestPreviewImport_ReadsWindowsTextOnlyOnRequest(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 	content := buildCalendar("Restm\xfcll")
 
 	maintainer.Upload(previewPath, "waste.ics", content).RequireError(http.StatusUnprocessableEntity, "invalid_encoding")
@@ -161,7 +161,7 @@ func TestPreviewImport_ReadsWindowsTextOnlyOnRequest(t *testing.T) {
 
 func TestPreviewImport_NamesTheSizeLimit(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 
 	for _, size := range []int{5<<20 + 1, 20 << 20} {
 		actual := maintainer.Upload(previewPath, "waste.ics", make([]byte, size)).RequireStatus(http.StatusRequestEntityTooLarge)

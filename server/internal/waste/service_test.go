@@ -9,18 +9,11 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"belfry/server/internal/account"
 	"belfry/server/internal/api"
 	"belfry/server/internal/testutil"
 )
 
 const collectionsPath = "/manage/waste-collections"
-
-func signInMaintainer(t *testing.T) (*testutil.Server, *testutil.Client) {
-	t.Helper()
-	server := testutil.NewServer(t)
-	return server, server.SignIn(account.RoleMaintainer)
-}
 
 func buildPaperCollection(villageID, date string) map[string]string {
 	return map[string]string{"villageId": villageID, "date": date, "type": "paper"}
@@ -41,7 +34,7 @@ func listCollections(client *testutil.Client, query string) []string {
 
 func TestListCollections_StartsWithTheMunicipalitysToday(t *testing.T) {
 	t.Parallel()
-	server, maintainer := signInMaintainer(t)
+	server, maintainer := testutil.NewServerWithMaintainer(t)
 	for _, date := range []string{"2027-03-12", "2027-03-11", "2027-03-10"} {
 		createPaperCollection(maintainer, "millfield", date)
 	}
@@ -53,7 +46,7 @@ func TestListCollections_StartsWithTheMunicipalitysToday(t *testing.T) {
 
 func TestListCollections_FiltersByVillage(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 	createPaperCollection(maintainer, "millfield", "2027-04-01")
 	createPaperCollection(maintainer, "ashgrove", "2027-04-02")
 
@@ -62,14 +55,14 @@ func TestListCollections_FiltersByVillage(t *testing.T) {
 
 func TestCreateCollection_RefusesAnUnknownVillage(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 
 	maintainer.Post(collectionsPath, buildPaperCollection("atlantis", "2027-04-01")).RequireFieldError("villageId")
 }
 
 func TestCreateCollection_RefusesADuplicate(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 	createPaperCollection(maintainer, "millfield", "2027-04-01")
 
 	maintainer.Post(collectionsPath, buildPaperCollection("millfield", "2027-04-01")).RequireError(http.StatusConflict, "waste_collection_exists")
@@ -77,7 +70,7 @@ func TestCreateCollection_RefusesADuplicate(t *testing.T) {
 
 func TestCreateCollection_AnswersARetryWithTheFirstResult(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 	retrying := maintainer.WithHeader("Idempotency-Key", "first")
 
 	expected := createPaperCollection(retrying, "millfield", "2027-04-01")
@@ -87,7 +80,7 @@ func TestCreateCollection_AnswersARetryWithTheFirstResult(t *testing.T) {
 
 func TestUpdateCollection_MovesTheDate(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 	collection := createPaperCollection(maintainer, "millfield", "2027-04-01")
 
 	maintainer.Put(collectionsPath+"/"+collection.ID.String(), buildPaperCollection("millfield", "2027-04-02")).RequireStatus(http.StatusOK)
@@ -97,7 +90,7 @@ func TestUpdateCollection_MovesTheDate(t *testing.T) {
 
 func TestDeleteCollection_RemovesTheDate(t *testing.T) {
 	t.Parallel()
-	_, maintainer := signInMaintainer(t)
+	_, maintainer := testutil.NewServerWithMaintainer(t)
 	collection := createPaperCollection(maintainer, "millfield", "2027-04-01")
 
 	maintainer.Delete(collectionsPath + "/" + collection.ID.String()).RequireStatus(http.StatusNoContent)
@@ -107,7 +100,7 @@ func TestDeleteCollection_RemovesTheDate(t *testing.T) {
 
 func TestFindCalendarEnd_ReturnsTheVillageThatRunsOutFirst(t *testing.T) {
 	t.Parallel()
-	server, maintainer := signInMaintainer(t)
+	server, maintainer := testutil.NewServerWithMaintainer(t)
 	createPaperCollection(maintainer, "millfield", "2027-04-01")
 	expected := createPaperCollection(maintainer, "millfield", "2027-05-01").Date.Time
 	createPaperCollection(maintainer, "ashgrove", "2027-06-01")
@@ -120,7 +113,7 @@ func TestFindCalendarEnd_ReturnsTheVillageThatRunsOutFirst(t *testing.T) {
 
 func TestFeed_ListsTheVillagesDatesInTheReadersLanguage(t *testing.T) {
 	t.Parallel()
-	server, maintainer := signInMaintainer(t)
+	server, maintainer := testutil.NewServerWithMaintainer(t)
 	createPaperCollection(maintainer, "upper-linden", "2027-04-01")
 	createPaperCollection(maintainer, "ashgrove", "2027-05-01")
 

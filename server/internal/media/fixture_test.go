@@ -28,13 +28,13 @@ func upload(client *testutil.Client, content []byte) api.Media {
 	return testutil.Decode[api.Media](client.Upload("/media", "upload", content))
 }
 
-func download(server *testutil.Server, url string) []byte {
+func downloadContent(server *testutil.Server, url string) []byte {
 	return server.Anonymous().Get(url).RequireStatus(http.StatusOK).Body
 }
 
 func downloadImage(t *testing.T, server *testutil.Server, url string) image.Image {
 	t.Helper()
-	picture, err := imaging.Decode(bytes.NewReader(download(server, url)))
+	picture, err := imaging.Decode(bytes.NewReader(downloadContent(server, url)))
 	require.NoError(t, err)
 	return picture
 }

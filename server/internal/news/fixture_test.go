@@ -35,23 +35,23 @@ func buildInput(overrides fields) fields {
 	return input
 }
 
-func (f fixture) after(duration time.Duration) time.Time {
+func (f fixture) getTimeAfter(duration time.Duration) time.Time {
 	return f.Clock.Now().Add(duration)
 }
 
-// create advances the clock first, so that a later item is newer.
-func (f fixture) create(overrides fields) api.NewsItem {
+// createItem advances the clock first, so that a later item is newer.
+func (f fixture) createItem(overrides fields) api.NewsItem {
 	f.t.Helper()
 	f.Clock.Advance(time.Second)
 	return testutil.Decode[api.NewsItem](f.editor.Post("/news", buildInput(overrides)))
 }
 
-// schedule creates an item that is due in one hour.
-func (f fixture) schedule(overrides fields) api.NewsItem {
+// scheduleItem creates an item that is due in one hour.
+func (f fixture) scheduleItem(overrides fields) api.NewsItem {
 	f.t.Helper()
-	input := fields{"status": "scheduled", "publishAt": f.after(time.Hour)}
+	input := fields{"status": "scheduled", "publishAt": f.getTimeAfter(time.Hour)}
 	maps.Copy(input, overrides)
-	return f.create(input)
+	return f.createItem(input)
 }
 
 func (f fixture) sendUpdate(item api.NewsItem, overrides fields) *testutil.Response {
@@ -61,7 +61,7 @@ func (f fixture) sendUpdate(item api.NewsItem, overrides fields) *testutil.Respo
 	return f.editor.Put(getPath(item), input)
 }
 
-func (f fixture) update(item api.NewsItem, overrides fields) api.NewsItem {
+func (f fixture) updateItem(item api.NewsItem, overrides fields) api.NewsItem {
 	f.t.Helper()
 	return testutil.Decode[api.NewsItem](f.sendUpdate(item, overrides))
 }
