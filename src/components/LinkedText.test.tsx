@@ -11,3 +11,12 @@ it('opens a tapped phone number', () => {
 
   expect(onOpenLink).toHaveBeenCalledWith('tel:05550142');
 });
+
+it('shows a web address without its scheme and opens it in full', () => {
+  const onOpenLink = jest.fn();
+  renderWithContainer(<LinkedText text="See https://example.org/fair." onOpenLink={onOpenLink} />);
+
+  fireEvent.press(screen.getByRole('link', { name: 'example.org/fair' }));
+
+  expect(onOpenLink).toHaveBeenCalledWith('https://example.org/fair');
+});

@@ -5,6 +5,9 @@ import { parseRichText } from '../domain/richText';
 import { fonts, spacing, type ColorName, type TextVariant } from '../theme';
 import { Text } from './Text';
 
+/** Left out of a link's label, so that more addresses fit on one line. */
+const SECURE_SCHEME_PATTERN = /^https:\/\//;
+
 interface LinkedTextProps {
   text: string;
   /** Receives an http, https, `tel:` or `mailto:` URL. Pass the result of `useOpenLink`. */
@@ -40,7 +43,7 @@ export function LinkedText({ text, onOpenLink, variant, color }: LinkedTextProps
                   onPress={() => onOpenLink(href)}
                   style={styles.link}
                 >
-                  {spanText}
+                  {spanText.replace(SECURE_SCHEME_PATTERN, '')}
                 </Text>
               ) : (
                 spanText

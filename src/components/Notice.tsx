@@ -47,7 +47,9 @@ export function Notice({
             {message}
           </Text>
         ) : null}
-        {children ? <View style={styles.actions}>{children}</View> : null}
+        {children ? (
+          <View style={[styles.actions, !isLargeText && styles.trimmed]}>{children}</View>
+        ) : null}
       </View>
     </View>
   );
@@ -63,11 +65,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.input,
   },
   texts: { flex: 1, gap: 2 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl },
   // A text button's touch target already leaves space below its label.
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.xl,
-    marginBottom: -spacing.sm,
-  },
+  trimmed: { marginBottom: -spacing.sm },
 });

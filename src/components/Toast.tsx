@@ -4,7 +4,7 @@ import Animated from 'react-native-reanimated';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useSlideInStyle } from '../hooks/useSlideInStyle';
-import { createStyles, floatingShadow, radii, spacing } from '../theme';
+import { createStyles, floatingShadow, radii, spacing, useTheme } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -26,13 +26,14 @@ const icons: Record<ToastKind, IconName> = {
 export function Toast({ message, kind, onDismiss }: ToastProps): ReactElement {
   const { t } = useTranslation();
   const slideIn = useSlideInStyle(spacing.xl);
+  const { isLargeText } = useTheme();
   const styles = useStyles();
   const color = kind === 'error' ? 'onDanger' : 'onInverseSurface';
   useAnnouncement(message);
 
   return (
     <Animated.View role="alert" style={[styles.toast, kind === 'error' && styles.error, slideIn]}>
-      <Icon name={icons[kind]} color={color} size={22} />
+      {!isLargeText && <Icon name={icons[kind]} color={color} size={22} />}
       <Text variant="label" color={color} style={styles.message}>
         {message}
       </Text>
@@ -41,7 +42,7 @@ export function Toast({ message, kind, onDismiss }: ToastProps): ReactElement {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, isLargeText }) => ({
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -52,5 +53,5 @@ const useStyles = createStyles(({ colors }) => ({
     boxShadow: floatingShadow,
   },
   error: { backgroundColor: colors.danger },
-  message: { flex: 1, paddingLeft: spacing.md, paddingVertical: spacing.sm },
+  message: { flex: 1, paddingLeft: isLargeText ? 0 : spacing.md, paddingVertical: spacing.sm },
 }));

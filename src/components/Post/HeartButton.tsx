@@ -78,6 +78,7 @@ const useStyles = createStyles(({ colors, tones }) => ({
   wide: {
     flex: 1,
     minHeight: sizes.button,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radii.button,
   },

@@ -12,6 +12,9 @@ import { hasCompletedSignIn } from '../../domain/hasCompletedSignIn';
 import type { User } from '../../services/api/generated';
 import { spacing, useTheme } from '../../theme';
 
+/** Lets an address wrap at its "@" instead of inside a word. */
+const ZERO_WIDTH_SPACE = '\u200B';
+
 export function AccountCard({ user }: { user: User }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -28,7 +31,7 @@ export function AccountCard({ user }: { user: User }): ReactElement {
       <View style={styles.texts}>
         <Text variant="heading">{user.displayName ?? t('profile.name.missing')}</Text>
         <Text variant="secondary" color="textSecondary">
-          {user.email}
+          {isLargeText ? user.email.replace('@', `${ZERO_WIDTH_SPACE}@`) : user.email}
         </Text>
         {user.role !== 'resident' && (
           <Badge

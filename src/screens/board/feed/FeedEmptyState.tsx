@@ -45,7 +45,6 @@ function NoMatchesState({ filter }: { filter: FeedFilter }): ReactElement {
   return (
     <EmptyState
       icon="magnify"
-      tone="slate"
       title={t('board.noMatches.title')}
       message={t(isOnline ? 'board.noMatches.message' : 'board.noMatches.offlineMessage')}
       action={

@@ -23,7 +23,7 @@ export function HiddenNotice({ hiding }: { hiding: Hiding | undefined }): ReactE
       tone="red"
       icon="eye-off-outline"
       title={t('post.hidden.title')}
-      message={lines.filter(Boolean).join('\n')}
+      message={lines.filter(Boolean).join('\n\n')}
     >
       {contact && (
         <>
