@@ -5,11 +5,11 @@ import {
   getCard,
   openBoard,
   searchPosts,
-  selectBoardTab,
   selectStatus,
   selectTopic,
   waitUntilBoardIsCached,
 } from './support/board';
+import { selectTab } from './support/controls';
 import { expect, test } from './support/test';
 
 for (const connection of ['online', 'offline'] as const) {
@@ -20,7 +20,7 @@ for (const connection of ['online', 'offline'] as const) {
       await waitUntilBoardIsCached(app);
       await app.goOffline();
       await app.restart();
-      await selectBoardTab(app);
+      await selectTab(app, 'board');
       await expect(app.getByText(/Showing posts saved/)).toBeVisible();
     }
   }
@@ -116,7 +116,7 @@ test('the chosen topic survives a restart', async ({ app }) => {
   await selectTopic(app, 'defect');
 
   await app.restart();
-  await selectBoardTab(app);
+  await selectTab(app, 'board');
 
   await expect(app.getByRole('radio', 'Defect/Damage')).toBeChecked();
   await expect(app.getByRole('radio', 'Defect/Damage')).toBeInViewport({ ratio: 1 });

@@ -1,6 +1,6 @@
 import { renderVideo } from '../dev/demo/renderVideo';
 import type { Post } from '../src/services/api/generated';
-import { openBoard, selectBoardTab, selectTopic } from './support/board';
+import { openBoard, selectTopic } from './support/board';
 import {
   delayUploads,
   enterMessage,
@@ -8,12 +8,12 @@ import {
   openCompose,
   openForm,
   pickFromGallery,
-  pressButton,
   schoolGate,
   schoolLane,
   setDevicePosition,
   submitForm,
 } from './support/compose';
+import { pressButton, selectTab } from './support/controls';
 import { signIn } from './support/signIn';
 import { expect, test } from './support/test';
 import type { TestData } from './support/TestData';
@@ -61,7 +61,7 @@ test.describe('signed in', () => {
   });
 
   test('the empty state of a topic opens Compose with that topic chosen', async ({ app }) => {
-    await selectBoardTab(app);
+    await selectTab(app, 'board');
     await selectTopic(app, 'jobs');
 
     await pressButton(app, 'Write a post');
@@ -251,7 +251,7 @@ test.describe('signed in', () => {
   test('"+" does not cover the heart of the last card', async ({ app, data }) => {
     await data.createPost({ text: 'Oldest post' });
     await data.createPost();
-    await selectBoardTab(app);
+    await selectTab(app, 'board');
     await app.getByText('Oldest post').hover();
 
     await app.page.mouse.wheel(0, 5000);

@@ -1,4 +1,5 @@
-import { openBoard, selectBoardTab, waitUntilBoardIsCached } from './support/board';
+import { openBoard, waitUntilBoardIsCached } from './support/board';
+import { selectTab } from './support/controls';
 import { signIn } from './support/signIn';
 import { expect, test } from './support/test';
 import type { TestData } from './support/TestData';
@@ -29,7 +30,7 @@ test('a heart given offline is kept and sent after reconnecting', async ({ app, 
   await app.getByRole('checkbox', 'Heart').click();
 
   await app.restart();
-  await selectBoardTab(app);
+  await selectTab(app, 'board');
   await expect(app.getByRole('checkbox', 'Heart, 1 so far')).toBeChecked();
   await app.goOnline();
 

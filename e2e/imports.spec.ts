@@ -1,11 +1,6 @@
-import {
-  buildCalendarFile,
-  buildCsvFile,
-  chooseCategory,
-  openImport,
-  pickImportFile,
-} from './support/curation';
-import { getButton } from './support/manage';
+import { getButton } from './support/controls';
+import { buildCalendarFile, buildCsvFile, openImport, pickImportFile } from './support/imports';
+import { chooseCategory } from './support/managePortal';
 import { expect, test } from './support/test';
 
 test('a spreadsheet is imported with a corrected column', async ({ app, data }) => {

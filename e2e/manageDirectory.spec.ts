@@ -1,11 +1,6 @@
-import {
-  chooseCategory,
-  getFutureDate,
-  openCuration,
-  pickDate,
-  pickTime,
-} from './support/curation';
-import { getButton } from './support/manage';
+import { getButton, pickDate, pickTime } from './support/controls';
+import { getFutureDate } from './support/dates';
+import { chooseCategory, openPortalSection } from './support/managePortal';
 import { expect, test } from './support/test';
 
 test('a search finds the bakery that the maintainer created, open during its hours', async ({
@@ -13,7 +8,7 @@ test('a search finds the bakery that the maintainer created, open during its hou
   secondApp,
   data,
 }) => {
-  await openCuration(app, data, 'directory');
+  await openPortalSection(app, data, 'directory');
   await getButton(app, 'New entry').click();
   await app.getByRole('textbox', 'Name').fill('Bakery Sun');
   await chooseCategory(app, 'Shopping');
@@ -40,7 +35,7 @@ test('a search finds the bakery that the maintainer created, open during its hou
 test('an entry is saved with its closed period, map pin and event date', async ({ app, data }) => {
   const date = getFutureDate(3);
   const { id } = await data.createEntry();
-  await openCuration(app, data, 'directory');
+  await openPortalSection(app, data, 'directory');
   await app.getByRole('button', 'Bakery Sun').click();
 
   await getButton(app, 'Add a closed period').click();
@@ -62,7 +57,7 @@ test('an entry is saved with its closed period, map pin and event date', async (
 });
 
 test('closing an edited entry asks first and keeps the input', async ({ app, data }) => {
-  await openCuration(app, data, 'directory');
+  await openPortalSection(app, data, 'directory');
   await getButton(app, 'New entry').click();
   await app.getByRole('textbox', 'Name').fill('Bakery Sun');
 
@@ -74,7 +69,7 @@ test('closing an edited entry asks first and keeps the input', async ({ app, dat
 
 test('an event that has ended can be deleted', async ({ app, data }) => {
   await data.createEntry({ name: 'Autumn fair', event: { start: '2020-10-03T10:00:00Z' } });
-  await openCuration(app, data, 'directory');
+  await openPortalSection(app, data, 'directory');
 
   await app.getByRole('button', /Autumn fair.*Ended/).click();
   await getButton(app, 'Delete entry').click();
@@ -85,7 +80,7 @@ test('an event that has ended can be deleted', async ({ app, data }) => {
 
 test('deleting a category moves its entries to the chosen one', async ({ app, data }) => {
   await data.createEntry({ categoryKey: 'shopping' });
-  await openCuration(app, data, 'directory');
+  await openPortalSection(app, data, 'directory');
   await getButton(app, 'Categories').click();
 
   await app.getByRole('button', 'Shopping').click();
@@ -98,7 +93,7 @@ test('deleting a category moves its entries to the chosen one', async ({ app, da
 });
 
 test('a new category appears in the Service tab at its chosen position', async ({ app, data }) => {
-  await openCuration(app, data, 'directory');
+  await openPortalSection(app, data, 'directory');
   await getButton(app, 'Categories').click();
   await getButton(app, 'New category').click();
   await app.getByRole('textbox', 'Name').fill('Farms');

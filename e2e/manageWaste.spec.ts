@@ -1,9 +1,10 @@
-import { createCollection, getFutureDate, openCuration, pickDate } from './support/curation';
-import { getButton } from './support/manage';
+import { getButton, pickDate } from './support/controls';
+import { getFutureDate } from './support/dates';
+import { createCollection, openPortalSection } from './support/managePortal';
 import { expect, test } from './support/test';
 
 test('a waste date is added', async ({ app, data }) => {
-  await openCuration(app, data, 'waste');
+  await openPortalSection(app, data, 'waste');
 
   await getButton(app, 'Add date').click();
   await pickDate(app, 'Date', getFutureDate(2));
@@ -15,7 +16,7 @@ test('a waste date is added', async ({ app, data }) => {
 
 test('a waste date is moved', async ({ app, data }) => {
   await createCollection(data, 'paper', 2);
-  await openCuration(app, data, 'waste');
+  await openPortalSection(app, data, 'waste');
 
   await app.getByRole('button', 'Paper bin').click();
   await pickDate(app, 'Date', getFutureDate(3));
@@ -28,7 +29,7 @@ test('a waste date is moved', async ({ app, data }) => {
 
 test('a waste date is removed', async ({ app, data }) => {
   await createCollection(data, 'paper', 2);
-  await openCuration(app, data, 'waste');
+  await openPortalSection(app, data, 'waste');
 
   await app.getByRole('button', 'Paper bin').click();
   await getButton(app, 'Remove date').click();

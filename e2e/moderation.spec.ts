@@ -1,5 +1,6 @@
 import { expectCards, openBoard } from './support/board';
-import { getButton, openManage, openSection, selectSection } from './support/manage';
+import { getButton } from './support/controls';
+import { openManage, openSection, selectSection } from './support/manage';
 import { expect, test } from './support/test';
 
 test('three flags take a post off the board and into the editors’ queue', async ({

@@ -1,15 +1,13 @@
+import { getButton, selectTab } from './support/controls';
+import { getFutureDate, municipalTimeZone } from './support/dates';
 import {
   addAttachment,
   addPicture,
   getBodyField,
-  getButton,
-  getTomorrow,
-  municipalTimeZone,
   openManage,
   openPublishedNews,
   openSection,
   scheduleForTomorrow,
-  selectManageTab,
   writeNews,
 } from './support/manage';
 import { getBanners, launchWithNotifications } from './support/push';
@@ -58,7 +56,7 @@ test.describe('on a phone in another time zone', () => {
 
     await getButton(app, 'Schedule').click();
 
-    const expected = municipalTimeZone.toInstant({ date: getTomorrow(), time: '07:00' });
+    const expected = municipalTimeZone.toInstant({ date: getFutureDate(1), time: '07:00' });
     await expect
       .poll(() => data.runSql('SELECT publish_at FROM news_items'))
       .toEqual([{ publish_at: expected }]);
@@ -77,7 +75,7 @@ test('pictures keep their order and descriptions through a restart', async ({ ap
   await getButton(app, 'Done').click();
 
   await app.restart();
-  await selectManageTab(app);
+  await selectTab(app, 'manage');
   await app.getByRole('button', 'Continue writing').click();
   await getButton(app, 'Publish').click();
 

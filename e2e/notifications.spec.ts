@@ -1,4 +1,5 @@
-import { openProfile, openProfileRow } from './support/profile';
+import { selectTab } from './support/controls';
+import { openProfileRow } from './support/profile';
 import { getBanners, launchWithNotifications, waitForTopics } from './support/push';
 import { expect, test } from './support/test';
 import type { TestData } from './support/TestData';
@@ -65,7 +66,7 @@ test('the offer follows a first read item, and a yes subscribes', async ({ app, 
 
 test('a topic that is off gets nothing', async ({ app, data }) => {
   await launchWithNotifications(app, data);
-  await openProfile(app);
+  await selectTab(app, 'profile');
   await app.getByRole('switch', 'News').click();
   await waitForTopics(data, ['waste', 'replies']);
 

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
-import { getButton, openSection } from './support/manage';
+import { getButton } from './support/controls';
+import { openSection } from './support/manage';
 import { getBanners, launchWithNotifications } from './support/push';
 import { expect, test } from './support/test';
 

@@ -1,10 +1,6 @@
 import { buildSlots, everyDay, weekdays } from '../dev/demo/directory/openingHours';
-import {
-  openEntry,
-  openServiceTab,
-  searchPortal,
-  waitForOfflinePortal,
-} from './support/servicePortal';
+import { selectTab } from './support/controls';
+import { openEntry, searchPortal, waitForOfflinePortal } from './support/servicePortal';
 import { expect, test } from './support/test';
 
 test.describe('with the phone in another time zone', () => {
@@ -24,7 +20,7 @@ test.describe('with the phone in another time zone', () => {
     });
     await app.page.clock.setFixedTime('2027-01-11T15:00+01:00');
     await app.launch();
-    await openServiceTab(app);
+    await selectTab(app, 'service');
 
     await searchPortal(app, 'bakery');
     await app.getByRole('button', 'Bakery Sun').click();
@@ -52,7 +48,7 @@ test.describe('with the phone in another time zone', () => {
       await data.createEntry({ openingHours });
       await app.page.clock.install({ time });
       await app.launch();
-      await openServiceTab(app);
+      await selectTab(app, 'service');
       await app.getByRole('button', 'Shopping').click();
       await expect(app.getByText(`Open now · until ${expectedClosing}`)).toBeVisible();
 
@@ -70,7 +66,7 @@ test('"Add to calendar" hands the .ics file of an event to the system', async ({
     event: { start: '2099-03-20T09:00:00Z' },
   });
   await app.launch();
-  await openServiceTab(app);
+  await selectTab(app, 'service');
   await openEntry(app, 'Spring market');
 
   await app.getByRole('button', 'Add to calendar').click();
@@ -92,7 +88,7 @@ test.describe('after one sync and an offline restart', () => {
     await waitForOfflinePortal(app);
     await app.goOffline();
     await app.restart();
-    await openServiceTab(app);
+    await selectTab(app, 'service');
   });
 
   test('search and the entry work', async ({ app }) => {

@@ -1,4 +1,5 @@
-import { getButton, openSection } from './support/manage';
+import { getButton } from './support/controls';
+import { openSection } from './support/manage';
 import { signIn } from './support/signIn';
 import { expect, test } from './support/test';
 

@@ -4,11 +4,11 @@ import {
   openBoard,
   openMyPosts,
   searchPosts,
-  selectBoardTab,
   selectStatus,
   selectTopic,
   waitUntilBoardIsCached,
 } from '../support/board';
+import { selectTab } from '../support/controls';
 import { scene } from '../support/scene';
 import { expect } from '../support/test';
 
@@ -36,7 +36,7 @@ scene('board-empty-topic', async ({ app }) => {
 scene('board-offline-uncached', async ({ app }) => {
   await app.launch();
   await app.goOffline();
-  await selectBoardTab(app);
+  await selectTab(app, 'board');
   await expect(app.getByRole('heading', app.t('common.offlineState.title'))).toBeVisible();
 });
 

@@ -6,12 +6,12 @@ import {
   openCompose,
   openForm,
   pickFromGallery,
-  pressButton,
   schoolGate,
   schoolLane,
   setDevicePosition,
   submitForm,
 } from '../support/compose';
+import { pressButton } from '../support/controls';
 import { scene } from '../support/scene';
 import { expect } from '../support/test';
 

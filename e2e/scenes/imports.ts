@@ -1,6 +1,6 @@
 import type { App } from '../support/App';
-import { buildCalendarFile, buildCsvFile, openImport, pickImportFile } from '../support/curation';
-import { getButton } from '../support/manage';
+import { getButton } from '../support/controls';
+import { buildCalendarFile, buildCsvFile, openImport, pickImportFile } from '../support/imports';
 import { scene } from '../support/scene';
 import { expect } from '../support/test';
 import type { TestData } from '../support/TestData';

@@ -1,12 +1,6 @@
 import type { App } from '../support/App';
-import {
-  getButton,
-  openManage,
-  openSection,
-  selectManageTab,
-  selectSection,
-  type ManageSection,
-} from '../support/manage';
+import { getButton, selectTab } from '../support/controls';
+import { openManage, openSection, selectSection, type ManageSection } from '../support/manage';
 import { scene } from '../support/scene';
 import { expect } from '../support/test';
 
@@ -48,7 +42,7 @@ scene('manage-offline', async ({ app, data }) => {
   await app.launch({ account: await data.getAccount('editor') });
   await app.goOffline();
   await app.restart();
-  await selectManageTab(app);
+  await selectTab(app, 'manage');
   await expect(app.getByText(app.t('manage.home.offline'))).toBeVisible();
 });
 

@@ -1,14 +1,13 @@
 import type { App } from '../support/App';
+import { getButton, selectTab } from '../support/controls';
 import {
   addAttachment,
   addPicture,
   getBodyField,
-  getButton,
   openManage,
   openPublishedNews,
   openSection,
   scheduleForTomorrow,
-  selectManageTab,
   writeNews,
 } from '../support/manage';
 import { scene } from '../support/scene';
@@ -87,7 +86,7 @@ scene('editor-restored-offline', async ({ app, data }) => {
   await addAttachment(app, 'Diversion');
   await app.goOffline();
   await app.restart();
-  await selectManageTab(app);
+  await selectTab(app, 'manage');
   await app.getByRole('button', app.t('manage.continueWriting')).click();
   await expect(app.getByText(app.t('newsEditor.offline'))).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import type { Role } from '../../src/services/api/generated';
 import type { App } from '../support/App';
-import { openProfile, openProfileRow } from '../support/profile';
+import { selectTab } from '../support/controls';
+import { openProfileRow } from '../support/profile';
 import { scene } from '../support/scene';
 import { expect } from '../support/test';
 import type { TestData } from '../support/TestData';
@@ -15,20 +16,20 @@ async function launchSignedIn(app: App, data: TestData, role: Role = 'resident')
 
 scene('profile-signed-out', async ({ app }) => {
   await app.launch();
-  await openProfile(app);
+  await selectTab(app, 'profile');
   await expect(app.getByRole('button', app.t('profile.signIn.action'))).toBeVisible();
 });
 
 scene('profile-signed-in', async ({ app, data }) => {
   await data.createPost();
   await launchSignedIn(app, data);
-  await openProfile(app);
+  await selectTab(app, 'profile');
   await expect(app.getByText(app.t('profile.postCount', { count: 1 }))).toBeVisible();
 });
 
 scene('profile-editor', async ({ app, data }) => {
   await launchSignedIn(app, data, 'editor');
-  await openProfile(app);
+  await selectTab(app, 'profile');
   await expect(app.getByRole('switch', app.t('profile.digest.title'))).toBeChecked();
 });
 
@@ -37,20 +38,20 @@ scene('profile-blocked', async ({ app, data }) => {
   const { api } = await data.getAccount('editor');
   await api.blockUser({ path: { id: user.id }, body: { reason: 'Repeated advertising.' } });
   await launchSignedIn(app, data);
-  await openProfile(app);
+  await selectTab(app, 'profile');
   await expect(app.getByText(app.t('profile.blocked.title'))).toBeVisible();
 });
 
 scene('profile-notifications-denied', async ({ app }) => {
   await app.launch({ permissions: { notifications: 'denied' } });
-  await openProfile(app);
+  await selectTab(app, 'profile');
   await app.getByRole('button', app.t('notifications.denied.action')).scrollIntoViewIfNeeded();
   await expect(app.getByText(app.t('notifications.denied.title'))).toBeVisible();
 });
 
 scene('profile-account', async ({ app, data }) => {
   await launchSignedIn(app, data);
-  await openProfile(app);
+  await selectTab(app, 'profile');
   const lastRow = app.getByRole('button', app.t('profile.delete.action'));
   await lastRow.evaluate(element => element.scrollIntoView());
   await expect(lastRow).toBeInViewport();

@@ -1,12 +1,8 @@
 import { buildSlots } from '../../dev/demo/directory/openingHours';
 import type { App } from '../support/App';
+import { selectTab } from '../support/controls';
 import { scene } from '../support/scene';
-import {
-  openEntry,
-  openServiceTab,
-  searchPortal,
-  waitForOfflinePortal,
-} from '../support/servicePortal';
+import { openEntry, searchPortal, waitForOfflinePortal } from '../support/servicePortal';
 import { expect } from '../support/test';
 import type { TestData } from '../support/TestData';
 
@@ -17,7 +13,7 @@ async function openCategory(app: App, data: TestData, key: string): Promise<void
     headers: { 'Accept-Language': await app.page.evaluate(() => navigator.language) },
   });
   const title = categories.items.find(category => category.key === key)?.title;
-  await openServiceTab(app);
+  await selectTab(app, 'service');
   await app.page.getByRole('button', { name: title, exact: true }).click();
   await expect(app.getByRole('heading', title).first()).toBeVisible();
 }
@@ -25,7 +21,7 @@ async function openCategory(app: App, data: TestData, key: string): Promise<void
 scene('service-loading', async ({ app }) => {
   await app.page.route('**/directory', () => undefined);
   await app.launch();
-  await openServiceTab(app);
+  await selectTab(app, 'service');
   await expect(app.getByRole('progressbar')).toBeVisible();
 });
 
@@ -33,14 +29,14 @@ scene('service-error', async ({ app }) => {
   const json = { code: 'internal', message: app.t('common.errorState.message') };
   await app.page.route('**/directory', route => route.fulfill({ status: 500, json }));
   await app.launch();
-  await openServiceTab(app);
+  await selectTab(app, 'service');
   await expect(app.getByText(app.t('common.errorState.title'))).toBeVisible({ timeout: 30_000 });
 });
 
 scene('service-offline-without-cache', async ({ app }) => {
   await app.goOffline();
   await app.launch();
-  await openServiceTab(app);
+  await selectTab(app, 'service');
   await expect(app.getByText(app.t('service.notCached'))).toBeVisible();
 });
 
@@ -62,7 +58,7 @@ scene('service-category-none-open', async ({ app, data }) => {
 scene('service-entry-not-found', async ({ app, data }) => {
   const { id, name } = await data.createEntry();
   await app.launch();
-  await openServiceTab(app);
+  await selectTab(app, 'service');
   await openEntry(app, name);
   await app.goOffline();
   await (await data.getAccount('maintainer')).api.deleteEntry({ path: { id } });
@@ -86,7 +82,7 @@ scene.describe(() => {
   scene.describe(() => {
     scene.beforeEach(async ({ app }) => {
       await app.launch({ settings, permissions: { notifications: 'granted' } });
-      await openServiceTab(app);
+      await selectTab(app, 'service');
     });
 
     scene('service-home', async ({ app }) => {

@@ -3,20 +3,17 @@ import type { Locator } from 'playwright/test';
 import type { Account } from '../../dev/backend/accounts';
 import type { PostCategory, ReportStatus } from '../../src/services/api/generated';
 import type { App } from './App';
+import { selectTab } from './controls';
 import { expect } from './test';
 
 export async function openBoard(app: App, options?: Parameters<App['launch']>[0]): Promise<void> {
   await app.launch(options);
-  await selectBoardTab(app);
-}
-
-export async function selectBoardTab(app: App): Promise<void> {
-  await app.getByRole('tab', app.t('common.tabs.board')).click();
+  await selectTab(app, 'board');
 }
 
 export async function openMyPosts(app: App, account: Account): Promise<void> {
   await app.launch({ account });
-  await app.getByRole('tab', app.t('common.tabs.profile')).click();
+  await selectTab(app, 'profile');
   await app.getByRole('button', app.t('board.myPosts.title')).click();
 }
 

@@ -3,19 +3,15 @@ import { expect } from 'playwright/test';
 import { renderPicture } from '../../dev/demo/pictures';
 import type { Location, PostCategory } from '../../src/services/api/generated';
 import type { App } from './App';
-import { selectBoardTab } from './board';
+import { chooseFile, getButton, pressButton, selectTab } from './controls';
 
 export const schoolLane: Location = { lat: 49.6184, lng: 10.4172 };
 /** 50 m north of `schoolLane`. */
 export const schoolGate: Location = { lat: 49.61885, lng: 10.4172 };
 
-export async function pressButton(app: App, name: string): Promise<void> {
-  await app.page.getByRole('button', { name, exact: true }).click();
-}
-
 /** From any tab. */
 export async function openCompose(app: App): Promise<void> {
-  await selectBoardTab(app);
+  await selectTab(app, 'board');
   await pressButton(app, app.t('board.newPost'));
 }
 
@@ -30,10 +26,7 @@ export function enterMessage(app: App, text: string): Promise<void> {
 }
 
 export async function pickFromGallery(app: App, file: File): Promise<void> {
-  const chooser = app.page.waitForEvent('filechooser');
-  await pressButton(app, app.t('compose.media.sources.gallery'));
-  const buffer = Buffer.from(await file.arrayBuffer());
-  await (await chooser).setFiles({ name: file.name, mimeType: file.type, buffer });
+  await chooseFile(app, getButton(app, app.t('compose.media.sources.gallery')), file);
 }
 
 /** Enters `text` and attaches a photo. */

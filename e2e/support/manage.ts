@@ -2,26 +2,13 @@ import type { Locator } from 'playwright/test';
 
 import { renderPicture, type PictureName } from '../../dev/demo/pictures';
 import { renderPdf } from '../../dev/demo/renderPdf';
-import { addDays, createTimeZone } from '../../src/domain/wallClock';
 import type { App } from './App';
+import { chooseFile, pickDate, pickTime, selectTab } from './controls';
+import { getFutureDate } from './dates';
 import { expect } from './test';
 import type { TestData } from './TestData';
 
 export type ManageSection = 'news' | 'reports' | 'flagged' | 'people' | 'log';
-
-export const municipalTimeZone = createTimeZone('Europe/Berlin');
-
-export function getTomorrow(): string {
-  return addDays(municipalTimeZone.toWallClock(new Date()).date, 1);
-}
-
-export function getButton(app: App, name: string): Locator {
-  return app.page.getByRole('button', { name, exact: true });
-}
-
-export async function selectManageTab(app: App): Promise<void> {
-  await app.getByRole('tab', app.t('common.tabs.manage')).click();
-}
 
 export async function openManage(
   app: App,
@@ -29,7 +16,7 @@ export async function openManage(
   role: 'editor' | 'maintainer' = 'editor',
 ): Promise<void> {
   await app.launch({ account: await data.getAccount(role), permissions: { gallery: 'granted' } });
-  await selectManageTab(app);
+  await selectTab(app, 'manage');
 }
 
 export async function selectSection(app: App, section: ManageSection): Promise<void> {
@@ -66,24 +53,9 @@ export async function openPublishedNews(app: App, title: string): Promise<void> 
 
 /** `time` is `HH:MM` in the municipality's zone. */
 export async function scheduleForTomorrow(app: App, time: string): Promise<void> {
-  const tomorrow = getTomorrow();
   await app.getByRole('switch', app.t('newsEditor.later.title')).click();
-  await app.getByRole('button', `${app.t('newsEditor.later.date')}:`).click();
-  if (tomorrow.endsWith('-01')) {
-    await app.getByRole('button', 'Next month').click();
-  }
-  await app.page.locator(`[data-date="${tomorrow}"]`).click();
-  await getButton(app, app.t('common.done')).click();
-  await app.getByRole('button', `${app.t('newsEditor.later.time')}:`).click();
-  await app.page.locator('input[type=time]').fill(time);
-  await getButton(app, app.t('common.done')).click();
-}
-
-async function chooseFile(app: App, button: Locator, file: File, name: string): Promise<void> {
-  const chooser = app.page.waitForEvent('filechooser');
-  await button.click();
-  const buffer = Buffer.from(await file.arrayBuffer());
-  await (await chooser).setFiles({ name, mimeType: file.type, buffer });
+  await pickDate(app, app.t('newsEditor.later.date'), getFutureDate(1));
+  await pickTime(app, app.t('newsEditor.later.time'), time);
 }
 
 export async function addPicture(app: App, name: PictureName, position = 1): Promise<void> {

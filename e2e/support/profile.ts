@@ -1,11 +1,8 @@
 import type { App } from './App';
-
-export function openProfile(app: App): Promise<void> {
-  return app.getByRole('tab', app.t('common.tabs.profile')).click();
-}
+import { selectTab } from './controls';
 
 /** Opens the Profile tab, then presses the row whose name contains `title`. */
 export async function openProfileRow(app: App, title: string): Promise<void> {
-  await openProfile(app);
+  await selectTab(app, 'profile');
   await app.getByRole('button', title).click();
 }

@@ -1,10 +1,6 @@
 import type { App } from './App';
 import { expect } from './test';
 
-export async function openServiceTab(app: App): Promise<void> {
-  await app.getByRole('tab', app.t('common.tabs.service')).click();
-}
-
 export async function searchPortal(app: App, text: string): Promise<void> {
   await app.getByRole('searchbox', app.t('service.search')).fill(text);
 }
