@@ -32,6 +32,7 @@ export function ScreenHeader({
   const insets = useSafeAreaInsets();
   const { isLargeText } = useTheme();
   const styles = useStyles();
+  const align = isLargeText ? 'left' : 'center';
 
   return (
     <View style={[styles.header, { paddingTop: insets.top + spacing.xs }]}>
@@ -43,20 +44,14 @@ export function ScreenHeader({
         />
       </View>
       <View style={styles.texts}>
-        <Text
-          role="heading"
-          variant="heading"
-          align="center"
-          numberOfLines={2}
-          style={styles.title}
-        >
+        <Text role="heading" variant="heading" align={align} numberOfLines={2} style={styles.title}>
           {title}
         </Text>
         {subtitle ? (
           <Text
             variant="caption"
             color="textMuted"
-            align="center"
+            align={align}
             numberOfLines={1}
             ellipsizeMode="head"
             style={styles.subtitle}

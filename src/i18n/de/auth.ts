@@ -14,7 +14,7 @@ export const auth: typeof english = {
   },
   code: {
     heading: 'Schauen Sie in Ihre E-Mails',
-    message: 'Wir haben einen 6-stelligen Code an <email/> geschickt. Er gilt 10 Minuten.',
+    message: 'Wir haben einen sechsstelligen Code an <email/> geschickt. Er gilt 10 Minuten.',
     label: '6-stelliger Code',
     incomplete: 'Geben Sie alle 6 Ziffern aus der E-Mail ein.',
     submit: 'Anmelden',
