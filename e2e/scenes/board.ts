@@ -34,6 +34,7 @@ scene('board-empty-topic', async ({ app }) => {
 });
 
 scene('board-offline-uncached', async ({ app }) => {
+  await app.page.route('**/posts*', route => route.abort());
   await app.launch();
   await app.goOffline();
   await selectTab(app, 'board');

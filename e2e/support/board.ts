@@ -2,6 +2,7 @@ import type { Locator } from 'playwright/test';
 
 import type { Account } from '../../dev/backend/accounts';
 import type { PostCategory, ReportStatus } from '../../src/services/api/generated';
+import { zPostCategory } from '../../src/services/api/generated/zod.gen';
 import type { App } from './App';
 import { selectTab } from './controls';
 import { expect } from './test';
@@ -52,9 +53,11 @@ export async function expectCards(app: App, texts: string[]): Promise<void> {
   await expect.poll(readCards).toEqual(texts.map((text): unknown => expect.stringContaining(text)));
 }
 
-/** Waits for the open reports, which the board caches after all topics. */
+/** Waits until the list of each topic, "All" and the open reports are stored. */
 export async function waitUntilBoardIsCached(app: App): Promise<void> {
-  await app.page.waitForFunction(() =>
-    Object.keys(localStorage).some(key => key.includes('openReports')),
+  await app.page.waitForFunction(
+    listCount =>
+      Object.keys(localStorage).filter(key => key.includes('postLists/')).length >= listCount,
+    zPostCategory.options.length + 2,
   );
 }
