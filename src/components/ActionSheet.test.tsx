@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { Modal, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
+import { finishModalDismissal } from '../../test/finishModalDismissal';
 import { renderWithContainer } from '../../test/renderWithContainer';
 import { ActionSheet } from './ActionSheet';
 
@@ -32,8 +33,7 @@ it('defers the action while iOS still presents the sheet', () => {
 it('runs the action once iOS has dismissed the sheet', () => {
   const onPress = chooseAction('ios');
 
-  const { onDismiss } = screen.UNSAFE_getByType(Modal).props as { onDismiss: () => void };
-  act(onDismiss);
+  finishModalDismissal();
 
   expect(onPress).toHaveBeenCalledTimes(1);
 });
