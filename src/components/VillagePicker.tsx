@@ -39,9 +39,7 @@ export function VillagePicker({ isClearable = false, onChoose }: VillagePickerPr
 
   return (
     <>
-      <Text variant="secondary" color="textSecondary">
-        {t('waste.village.effect')}
-      </Text>
+      <Text color="textSecondary">{t('waste.village.effect')}</Text>
       <RadioGroup
         label={t('waste.village.question')}
         options={options}

@@ -52,7 +52,7 @@ export function ReportMap({ reports }: { reports: LocatedReport[] }): ReactEleme
         isInteractive
         accessibilityLabel={t('board.map.label')}
         center={getBoundsCenter(bounds)}
-        zoom={getFittingZoom(bounds, { width: width - PIN_SIZE, height: height / 2 })}
+        zoom={getFittingZoom(bounds, { width: width - 2 * PIN_SIZE, height: height / 2 })}
         pins={reports.map(report => ({
           id: report.id,
           position: report.location,
