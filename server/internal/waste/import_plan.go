@@ -57,10 +57,11 @@ func (s *Service) planImport(db *gorm.DB, request ImportRequest, summaries []Sum
 		return importPlan{}, err
 	}
 	planner := importPlanner{municipality: s.municipality, localizer: request.Localizer, today: s.getToday(), isInFile: isInFile}
-	if err := planner.loadStoredState(db); err != nil {
+	keys := slices.SortedFunc(maps.Keys(isInFile), compareKeys)
+	if err := planner.loadStoredState(db, keys); err != nil {
 		return importPlan{}, err
 	}
-	for _, key := range slices.SortedFunc(maps.Keys(isInFile), compareKeys) {
+	for _, key := range keys {
 		planner.planCollection(key)
 	}
 	for _, summary := range summaries {
@@ -92,9 +93,14 @@ func compareKeys(left, right Key) int {
 	return cmp.Or(left.Date.Compare(right.Date), cmp.Compare(left.Type, right.Type), cmp.Compare(left.VillageID, right.VillageID))
 }
 
-func (p *importPlanner) loadStoredState(db *gorm.DB) error {
+// loadStoredState leaves out the collections before sortedKeys, unless a correction moved one there.
+func (p *importPlanner) loadStoredState(db *gorm.DB, sortedKeys []Key) error {
+	if len(sortedKeys) == 0 {
+		return nil
+	}
 	var collections []Collection
-	if err := db.Find(&collections).Error; err != nil {
+	err := db.Where("date >= ? OR id IN (SELECT collection_id FROM waste_corrections)", sortedKeys[0].Date).Find(&collections).Error
+	if err != nil {
 		return fmt.Errorf("list waste collections: %w", err)
 	}
 	var corrections []correction

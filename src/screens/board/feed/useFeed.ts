@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback, useDeferredValue, useMemo } from 'react';
 import { useDebounce } from 'use-debounce';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -16,7 +16,10 @@ import type { PagedListState } from '../../../stores/collection/pagedList';
 export function useFeed(): { query: PostQuery; list: PagedListState } {
   const { feed, posts, refreshList } = useContainer().board;
   const isOnline = useIsOnline();
-  const query = useStore(feed, useShallow(selectFeedQuery));
+  const selectedQuery = useStore(feed, useShallow(selectFeedQuery));
+  // A keystroke is painted before the cards that it selects are rendered.
+  const deferredQuery = useDeferredValue(selectedQuery);
+  const query = selectedQuery.search ? deferredQuery : selectedQuery;
   const list = useStore(posts, state => state.getList(query));
   const topicSyncedAt = useStore(
     posts,
