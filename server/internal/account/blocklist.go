@@ -37,8 +37,8 @@ func (b Blocklist) add(tx *gorm.DB, email string) error {
 		b.hashEmail(email), tx.NowFunc().AddDate(1, 0, 0)).Error
 }
 
-// removeAddress removes email from the list and reports whether it was on it. The block then belongs to the
-// new account, where an editor can lift it.
+// removeAddress removes email from the list and reports whether it was on it. The block then
+// belongs to the new account, where an editor can lift it.
 func (b Blocklist) removeAddress(tx *gorm.DB, email string) (bool, error) {
 	result := tx.Exec("DELETE FROM blocked_addresses WHERE email_hash = ? AND expires_at > ?", b.hashEmail(email), tx.NowFunc())
 	return result.RowsAffected > 0, result.Error

@@ -82,8 +82,8 @@ func (r *Runner) RunAll(ctx context.Context) error {
 	return errors.Join(failures...)
 }
 
-// scheduleJob enqueues job whenever it is due. While Redis is unavailable it runs the job itself, so
-// that sign-in codes and scheduled news still go out.
+// scheduleJob enqueues job whenever it is due. While Redis is unavailable it runs the job itself,
+// so that sign-in codes and scheduled news still go out.
 func (r *Runner) scheduleJob(ctx context.Context, job *serialJob) {
 	ticker := time.NewTicker(job.Interval)
 	defer ticker.Stop()

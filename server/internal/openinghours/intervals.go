@@ -23,24 +23,24 @@ type timeOfDay struct {
 
 // readIntervals consumes a list such as "8-12, 14-18" and reports whether it is valid.
 func (stream *tokenStream) readIntervals() ([]interval, bool) {
-	if stream.accept(tokenAllDay) {
+	if stream.acceptToken(tokenAllDay) {
 		return []interval{{start: 0, end: minutesPerDay}}, true
 	}
 	var intervals []interval
-	for timePattern.MatchString(stream.peek(0)) {
+	for timePattern.MatchString(stream.peekToken(0)) {
 		next, isValid := stream.readInterval()
 		if !isValid || len(intervals) > 0 && next.start < intervals[len(intervals)-1].end {
 			return nil, false
 		}
 		intervals = append(intervals, next)
-		stream.accept(tokenList)
+		stream.acceptToken(tokenList)
 	}
 	return intervals, len(intervals) > 0
 }
 
 func (stream *tokenStream) readInterval() (interval, bool) {
 	opening, isValid := stream.readTime()
-	if !isValid || opening.minutes == minutesPerDay || !stream.accept(tokenRange) {
+	if !isValid || opening.minutes == minutesPerDay || !stream.acceptToken(tokenRange) {
 		return interval{}, false
 	}
 	closing, isValid := stream.readTime()
@@ -65,19 +65,19 @@ func isAmbiguousInterval(opening, closing timeOfDay) bool {
 }
 
 func (stream *tokenStream) readTime() (timeOfDay, bool) {
-	match := timePattern.FindStringSubmatch(stream.peek(0))
+	match := timePattern.FindStringSubmatch(stream.peekToken(0))
 	if match == nil {
 		return timeOfDay{}, false
 	}
-	stream.skip(1)
+	stream.skipTokens(1)
 	hour, _ := strconv.Atoi(match[1])
 	minute, _ := strconv.Atoi("0" + match[2])
 	minutes := hour*minutesPerHour + minute
 	fitsTwelveHourClock := hour >= 1 && hour <= 12
 	switch {
-	case stream.accept("am"):
+	case stream.acceptToken("am"):
 		return timeOfDay{minutes: minutes % noon, hasMeridiem: true}, fitsTwelveHourClock
-	case stream.accept("pm"):
+	case stream.acceptToken("pm"):
 		return timeOfDay{minutes: minutes%noon + noon, hasMeridiem: true}, fitsTwelveHourClock
 	}
 	isAmbiguous := fitsTwelveHourClock && !strings.HasPrefix(match[1], "0")

@@ -13,11 +13,11 @@ type week [daysPerWeek][]interval
 func Parse(text string) ([]Slot, bool) {
 	stream := newTokenStream(text)
 	var schedule week
-	for stream.peek(0) != "" {
+	for stream.peekToken(0) != "" {
 		if !schedule.readRule(stream) {
 			return nil, false
 		}
-		stream.accept(tokenList)
+		stream.acceptToken(tokenList)
 	}
 	return schedule.toSlots()
 }
@@ -28,7 +28,7 @@ func (schedule *week) readRule(stream *tokenStream) bool {
 	if weekdays == nil {
 		return false
 	}
-	if stream.accept(tokenClosed) {
+	if stream.acceptToken(tokenClosed) {
 		for _, weekday := range weekdays {
 			schedule[weekday] = nil
 		}

@@ -47,23 +47,23 @@ func newTokenStream(text string) *tokenStream {
 	return stream
 }
 
-// peek returns the token at offset, or "" past the end.
-func (stream *tokenStream) peek(offset int) string {
+// peekToken returns the token at offset, or "" past the end.
+func (stream *tokenStream) peekToken(offset int) string {
 	if offset >= len(stream.tokens) {
 		return ""
 	}
 	return stream.tokens[offset]
 }
 
-func (stream *tokenStream) skip(count int) {
+func (stream *tokenStream) skipTokens(count int) {
 	stream.tokens = stream.tokens[count:]
 }
 
-// accept consumes the next token if it is one of candidates.
-func (stream *tokenStream) accept(candidates ...string) bool {
-	if !slices.Contains(candidates, stream.peek(0)) {
+// acceptToken consumes the next token if it is one of candidates.
+func (stream *tokenStream) acceptToken(candidates ...string) bool {
+	if !slices.Contains(candidates, stream.peekToken(0)) {
 		return false
 	}
-	stream.skip(1)
+	stream.skipTokens(1)
 	return true
 }

@@ -25,28 +25,28 @@ func (stream *tokenStream) readWeekdays() []time.Weekday {
 			return weekdays
 		}
 		weekdays = append(weekdays, group...)
-		stream.accept(tokenList)
+		stream.acceptToken(tokenList)
 	}
 }
 
 func (stream *tokenStream) readWeekdayGroup() []time.Weekday {
 	switch {
-	case stream.accept("daily", "täglich", "taeglich", "tgl"):
+	case stream.acceptToken("daily", "täglich", "taeglich", "tgl"):
 		return listWeekdays(time.Sunday, time.Saturday)
-	case stream.accept("weekdays", "wochentags"):
+	case stream.acceptToken("weekdays", "wochentags"):
 		return listWeekdays(time.Monday, time.Friday)
-	case stream.accept("weekend", "weekends", "wochenende"):
+	case stream.acceptToken("weekend", "weekends", "wochenende"):
 		return listWeekdays(time.Saturday, time.Sunday)
 	}
-	first, found := findWeekday(stream.peek(0))
+	first, found := findWeekday(stream.peekToken(0))
 	if !found {
 		return nil
 	}
-	if last, found := findWeekday(stream.peek(2)); found && stream.peek(1) == tokenRange {
-		stream.skip(3)
+	if last, found := findWeekday(stream.peekToken(2)); found && stream.peekToken(1) == tokenRange {
+		stream.skipTokens(3)
 		return listWeekdays(first, last)
 	}
-	stream.skip(1)
+	stream.skipTokens(1)
 	return []time.Weekday{first}
 }
 

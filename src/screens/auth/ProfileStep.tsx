@@ -12,19 +12,17 @@ import { TextField } from '../../components/Form/TextField';
 import { useSubmit } from '../../components/Form/useSubmit';
 import { useZodForm } from '../../components/Form/useZodForm';
 import { ListGroup } from '../../components/ListGroup';
+import { displayNameSchema, maxDisplayNameLength } from '../../domain/displayName';
 import { useContainer } from '../../hooks/useContainer';
-import { zUserUpdate } from '../../services/api/generated/zod.gen';
 import { LegalPageLink } from './LegalPageLink';
 import { StepIntro } from './StepIntro';
-
-const displayNameSchema = zUserUpdate.shape.displayName.unwrap();
 
 export function ProfileStep({ initialName }: { initialName: string }): ReactElement {
   const { t } = useTranslation();
   const { account } = useContainer();
   const form = useZodForm(
     z.object({
-      displayName: z.string().trim().pipe(displayNameSchema),
+      displayName: displayNameSchema,
       acceptsRules: z.boolean().refine(Boolean, t('auth.profile.rulesRequired')),
     }),
     { displayName: initialName, acceptsRules: false },
@@ -51,7 +49,7 @@ export function ProfileStep({ initialName }: { initialName: string }): ReactElem
         label={t('auth.profile.label')}
         placeholder={t('auth.profile.placeholder')}
         hint={t('auth.profile.hint')}
-        maxLength={displayNameSchema.maxLength}
+        maxLength={maxDisplayNameLength}
         autoCapitalize="words"
         autoComplete="name"
         autoCorrect={false}

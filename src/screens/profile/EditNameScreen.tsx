@@ -9,12 +9,11 @@ import { FormScreen } from '../../components/Form/FormScreen';
 import { TextField } from '../../components/Form/TextField';
 import { useSubmit } from '../../components/Form/useSubmit';
 import { useZodForm } from '../../components/Form/useZodForm';
+import { displayNameSchema, maxDisplayNameLength } from '../../domain/displayName';
 import { useCloseWithToast } from '../../hooks/useCloseWithToast';
 import { useContainer } from '../../hooks/useContainer';
-import { zUserUpdate } from '../../services/api/generated/zod.gen';
 
-const displayNameSchema = zUserUpdate.shape.displayName.unwrap();
-const formSchema = z.object({ displayName: z.string().trim().pipe(displayNameSchema) });
+const formSchema = z.object({ displayName: displayNameSchema });
 
 export function EditNameScreen(): ReactElement {
   const { t } = useTranslation();
@@ -44,7 +43,7 @@ export function EditNameScreen(): ReactElement {
         label={t('auth.profile.label')}
         placeholder={t('auth.profile.placeholder')}
         hint={t('auth.profile.message')}
-        maxLength={displayNameSchema.maxLength}
+        maxLength={maxDisplayNameLength}
         autoFocus
         autoCapitalize="words"
         autoComplete="name"

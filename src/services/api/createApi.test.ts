@@ -11,7 +11,7 @@ import { toApiError } from './ApiError';
 const ROUTE = 'GET /me/muted-users';
 
 /** The container is not started, so the test's requests are the only ones. */
-async function setUp() {
+async function setUpSession() {
   const { adapters, server, buildContainer } = createPhone();
   const container = buildContainer();
   const session = buildSession();
@@ -21,7 +21,7 @@ async function setUp() {
 }
 
 async function setUpExpiredToken() {
-  const context = await setUp();
+  const context = await setUpSession();
   const renewedSession = buildSession({ user: context.session.user });
   context.server.on('POST /auth/refresh', renewedSession);
   context.server.on(ROUTE, ({ headers }) =>
@@ -34,20 +34,20 @@ async function setUpExpiredToken() {
 
 describe('failures', () => {
   it('waits 15 seconds for an answer', async () => {
-    const { server, sendRequest } = await setUp();
+    const { server, sendRequest } = await setUpSession();
     await sendRequest();
     expect(server.getRequests(ROUTE)[0]?.config.timeout).toBe(15_000);
   });
 
   it('retries three times without an answer', async () => {
-    const { server, sendRequest } = await setUp();
+    const { server, sendRequest } = await setUpSession();
     server.setReachable(false);
     await sendRequest();
     expect(server.getRequests(ROUTE)).toHaveLength(4);
   });
 
   it('does not retry in the background, where timers may be suspended', async () => {
-    const { adapters, server, sendRequest } = await setUp();
+    const { adapters, server, sendRequest } = await setUpSession();
     adapters.appState.setForeground(false);
     server.setReachable(false);
     await sendRequest();
@@ -55,7 +55,7 @@ describe('failures', () => {
   });
 
   it('repeats the idempotency key on a retry', async () => {
-    const { server, container } = await setUp();
+    const { server, container } = await setUpSession();
     server.setReachable(false);
     const body = { category: 'jobs', text: 'Baker needed', mediaId: buildId() } as const;
     await container.api.createPost({ body }).catch(toApiError);
@@ -64,14 +64,14 @@ describe('failures', () => {
   });
 
   it("passes the server's message on without a retry", async () => {
-    const { server, sendRequest } = await setUp();
+    const { server, sendRequest } = await setUpSession();
     server.on(ROUTE, buildErrorReply(403, 'blocked', 'You are blocked.'));
     expect(await sendRequest()).toMatchObject({ kind: 'rejected', message: 'You are blocked.' });
     expect(server.getRequests(ROUTE)).toHaveLength(1);
   });
 
   it('reloads the user after a refusal for a block', async () => {
-    const { server, container, session, sendRequest } = await setUp();
+    const { server, container, session, sendRequest } = await setUpSession();
     const expected = { ...session.user, blocked: true };
     server.on(ROUTE, buildErrorReply(403, 'blocked'));
     server.on('GET /me', expected);
@@ -80,13 +80,13 @@ describe('failures', () => {
   });
 
   it("does not take a captive portal's page for a successful write", async () => {
-    const { server, container } = await setUp();
+    const { server, container } = await setUpSession();
     server.on('DELETE /me', new Reply(200, '<html>Log in</html>', 'text/html; charset=utf-8'));
     expect(await container.api.deleteMe().catch(toApiError)).toEqual({ kind: 'unavailable' });
   });
 
   it('rejects a response that breaks the contract', async () => {
-    const { server, sendRequest } = await setUp();
+    const { server, sendRequest } = await setUpSession();
     server.on(ROUTE, { items: 'none' });
     expect(await sendRequest()).toEqual({ kind: 'unavailable' });
   });
