@@ -10,7 +10,7 @@ import { Text } from './Text';
 const BANNER_ASPECT_RATIO = 3 / 2;
 /** Heights in the drawing, as fractions of its width. */
 const ROOFTOP_HEIGHT = 0.24;
-const TOWER_HEIGHT = 0.39;
+const MOON_HEIGHT = 0.44;
 
 interface BannerHeaderProps {
   title: string;
@@ -32,8 +32,8 @@ export function BannerHeader({
   const insets = useSafeAreaInsets();
   const { isDark, isLargeText } = useTheme();
   const styles = useStyles();
-  // Large text spans the whole width, so it has to stand above the tower.
-  const sceneryHeight = width * (isLargeText ? TOWER_HEIGHT : ROOFTOP_HEIGHT);
+  // Large text spans the whole width, so it has to stand above the tower and the moon.
+  const sceneryHeight = width * (isLargeText ? MOON_HEIGHT : ROOFTOP_HEIGHT);
 
   return (
     <View>

@@ -39,7 +39,9 @@ export function VillagePicker({ isClearable = false, onChoose }: VillagePickerPr
 
   return (
     <>
-      <Text color="textSecondary">{t('waste.village.effect')}</Text>
+      <Text variant="secondary" color="textSecondary">
+        {t('waste.village.effect')}
+      </Text>
       <RadioGroup
         label={t('waste.village.question')}
         options={options}

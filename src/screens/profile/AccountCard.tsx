@@ -9,16 +9,15 @@ import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { hasCompletedSignIn } from '../../domain/hasCompletedSignIn';
+import { useFormatAddress } from '../../hooks/useFormatAddress';
 import type { User } from '../../services/api/generated';
 import { spacing, useTheme } from '../../theme';
-
-/** Lets an address wrap at its "@" instead of inside a word. */
-const ZERO_WIDTH_SPACE = '\u200B';
 
 export function AccountCard({ user }: { user: User }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isLargeText } = useTheme();
+  const formatAddress = useFormatAddress();
 
   function editName(): void {
     // The sign-in screen resumes at the step that asks for the name and the consent.
@@ -31,7 +30,7 @@ export function AccountCard({ user }: { user: User }): ReactElement {
       <View style={styles.texts}>
         <Text variant="heading">{user.displayName ?? t('profile.name.missing')}</Text>
         <Text variant="secondary" color="textSecondary">
-          {isLargeText ? user.email.replace('@', `${ZERO_WIDTH_SPACE}@`) : user.email}
+          {formatAddress(user.email)}
         </Text>
         {user.role !== 'resident' && (
           <Badge

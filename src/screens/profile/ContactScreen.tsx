@@ -11,6 +11,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
 import { getWebHost } from '../../domain/links';
 import { toPhoneUrl } from '../../domain/phoneNumbers';
+import { useFormatAddress } from '../../hooks/useFormatAddress';
 import { useMunicipality } from '../../hooks/useMunicipality';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import type { Contact } from '../../services/api/generated';
@@ -34,6 +35,7 @@ export function ContactScreen(): ReactElement {
 function ContactDetails({ name, address, phone, email, website }: Contact): ReactElement {
   const { t } = useTranslation();
   const openLink = useOpenLink();
+  const formatAddress = useFormatAddress();
 
   return (
     <>
@@ -58,7 +60,7 @@ function ContactDetails({ name, address, phone, email, website }: Contact): Reac
           icon="email-outline"
           tone="blue"
           title={t('profile.contact.email')}
-          subtitle={email}
+          subtitle={formatAddress(email)}
           onPress={() => openLink(`mailto:${email}`)}
         />
         {website ? (
@@ -66,7 +68,7 @@ function ContactDetails({ name, address, phone, email, website }: Contact): Reac
             icon="web"
             tone="violet"
             title={t('profile.contact.website')}
-            subtitle={getWebHost(website) ?? website}
+            subtitle={formatAddress(getWebHost(website) ?? website)}
             onPress={() => openLink(website, name)}
           />
         ) : null}
