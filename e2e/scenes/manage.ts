@@ -161,7 +161,8 @@ scene.describe(() => {
 
   scene('manage-person', async ({ app, data }) => {
     await openSection(app, data, 'people', 'maintainer');
-    await app.getByRole('button', 'resident@example.org').click();
+    await app.getByRole('searchbox').fill('resident@example.org');
+    await app.getByRole('button', 'Anna Weber').click();
     await expect(app.getByRole('button', app.t('manage.people.block'))).toBeVisible();
   });
 

@@ -139,7 +139,7 @@ export const manage: typeof english = {
   reasonRequired: 'Bitte geben Sie einen Grund an.',
   people: {
     title: 'Personen',
-    search: 'Name oder E-Mail suchen',
+    search: 'Person suchen',
     filter: 'Anzeigen',
     filters: { all: 'Alle', staff: 'Rathaus', blocked: 'Gesperrt' },
     noMatch: {

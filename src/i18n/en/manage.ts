@@ -126,7 +126,7 @@ export const manage = {
   reasonRequired: 'Please give a reason.',
   people: {
     title: 'People',
-    search: 'Search by name or e-mail',
+    search: 'Find a person',
     filter: 'Show',
     filters: { all: 'Everyone', staff: 'Town hall', blocked: 'Blocked' },
     noMatch: {
