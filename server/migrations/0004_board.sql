@@ -112,3 +112,30 @@ CREATE TABLE mutes (
 );
 
 CREATE INDEX mutes_muted_user_id ON mutes (muted_user_id);
+
+-- The key of the cached feed pages: the id of the last transaction that changed what they show.
+CREATE TABLE board_revision (
+    is_only_row boolean PRIMARY KEY DEFAULT true CHECK (is_only_row),
+    token       text NOT NULL DEFAULT pg_current_xact_id()
+);
+INSERT INTO board_revision DEFAULT VALUES;
+
+-- +goose StatementBegin
+CREATE FUNCTION renew_board_revision() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    UPDATE board_revision SET token = DEFAULT WHERE token <> pg_current_xact_id()::text;
+    RETURN NULL;
+END
+$$;
+-- +goose StatementEnd
+
+-- The triggers run at commit, so the revision is the last row that a transaction locks: writers
+-- wait for each other's commit only, and cannot deadlock on it. A heart changes posts.heart_count.
+CREATE CONSTRAINT TRIGGER renew_board_revision AFTER INSERT OR UPDATE OR DELETE ON posts
+    INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION renew_board_revision();
+CREATE CONSTRAINT TRIGGER renew_board_revision AFTER INSERT OR UPDATE ON report_updates
+    INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION renew_board_revision();
+CREATE CONSTRAINT TRIGGER renew_board_revision AFTER UPDATE OF display_name ON users
+    INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION renew_board_revision();
+CREATE CONSTRAINT TRIGGER renew_board_revision AFTER UPDATE ON media
+    INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION renew_board_revision();

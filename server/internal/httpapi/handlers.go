@@ -46,6 +46,7 @@ type Handlers struct {
 	News      *news.Service
 	NewsCache *responsecache.Cache
 	Board     *board.Service
+	FeedCache *responsecache.Cache
 
 	Directory       *directory.Service
 	DirectoryCache  *responsecache.Cache

@@ -15,19 +15,6 @@ var (
 	postEditLimit = ratelimit.Limit{Name: "post_edit", Count: 120, Period: time.Hour}
 )
 
-func (h *Handlers) ListPosts(ctx context.Context, request api.ListPostsRequestObject) (api.ListPostsResponseObject, error) {
-	page, err := h.Board.ListPosts(ctx, findUser(ctx), board.Filter{
-		Category: board.Category(valueOrZero(request.Params.Category)),
-		Status:   board.Status(valueOrZero(request.Params.Status)),
-		Order:    board.Order(valueOrZero(request.Params.Order)),
-		Search:   valueOrZero(request.Params.Q),
-	}, request.Params.Cursor)
-	if err != nil {
-		return nil, err
-	}
-	return api.ListPosts200JSONResponse(h.toPostPage(page)), nil
-}
-
 func (h *Handlers) ListMyPosts(ctx context.Context, request api.ListMyPostsRequestObject) (api.ListMyPostsResponseObject, error) {
 	page, totalCount, err := h.Board.ListOwnPosts(ctx, getUser(ctx), request.Params.Cursor)
 	if err != nil {

@@ -65,6 +65,10 @@ func (r cachedResponse) VisitListManagedNewsResponse(c *fiber.Ctx) error {
 	return r.send(c)
 }
 
+func (r cachedResponse) VisitListPostsResponse(c *fiber.Ctx) error {
+	return r.send(c)
+}
+
 func (r cachedResponse) VisitListEntriesResponse(c *fiber.Ctx) error {
 	return r.send(c)
 }

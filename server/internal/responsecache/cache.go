@@ -15,7 +15,11 @@ import (
 	"belfry/server/internal/clock"
 )
 
-const maxCacheBytes = 8 << 20
+const (
+	maxCacheBytes = 8 << 20
+	// valueSizeFactor estimates the memory of a value from the length of its JSON.
+	valueSizeFactor = 2
+)
 
 // Content is what a response is built from.
 type Content struct {
@@ -26,6 +30,8 @@ type Content struct {
 
 // Response is shared between requests and must not be modified.
 type Response struct {
+	// Value is what JSON encodes. It is nil unless the cache comes from NewWithValues.
+	Value       any
 	JSON        []byte
 	GzippedJSON []byte
 	ETag        string
@@ -34,9 +40,10 @@ type Response struct {
 
 // Cache is safe for concurrent use.
 type Cache struct {
-	now       clock.Clock
-	responses *otter.Cache[string, Response]
-	revisions revisionReader
+	now         clock.Clock
+	responses   *otter.Cache[string, Response]
+	revisions   revisionReader
+	keepsValues bool
 }
 
 // New returns an empty cache.
@@ -44,9 +51,20 @@ func New(now clock.Clock) *Cache {
 	return &Cache{now: now, responses: otter.Must(&otter.Options[string, Response]{
 		MaximumWeight: maxCacheBytes,
 		Weigher: func(key string, response Response) uint32 {
-			return uint32(len(key) + cap(response.JSON) + cap(response.GzippedJSON)) //nolint:gosec // A page is far below 4 GB.
+			byteCount := len(key) + cap(response.JSON) + cap(response.GzippedJSON)
+			if response.Value != nil {
+				byteCount += valueSizeFactor * len(response.JSON)
+			}
+			return uint32(byteCount) //nolint:gosec // A page is far below 4 GB.
 		},
 	})}
+}
+
+// NewWithValues returns an empty cache whose responses also hold their Value.
+func NewWithValues(now clock.Clock) *Cache {
+	cache := New(now)
+	cache.keepsValues = true
+	return cache
 }
 
 // ReadRevision returns the result of a call of query that started after ReadRevision was called.
@@ -63,7 +81,11 @@ func (c *Cache) Get(ctx context.Context, key string, load func(context.Context) 
 		if err != nil {
 			return Response{}, err
 		}
-		return encode(content)
+		response, err := encode(content)
+		if c.keepsValues {
+			response.Value = content.Value
+		}
+		return response, err
 	})
 	response, err := c.responses.Get(ctx, key, loader)
 	if err != nil || response.expiresAt == nil || c.now().Before(*response.expiresAt) {
