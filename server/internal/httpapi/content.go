@@ -120,12 +120,14 @@ func checkBody(c *fiber.Ctx, body *openapi3.RequestBody) error {
 
 // readBody enforces the size limit, which Fiber's BodyLimit does not do for streamed bodies.
 func readBody(c *fiber.Ctx) ([]byte, error) {
-	body, fits := openBody(c, maxJSONBytes)
+	// Closing a connection that has unread data resets it, and the client may then miss the 413.
+	// A body that is only somewhat too large is therefore read to its end.
+	body, fits := openBody(c, 2*maxJSONBytes)
 	if !fits {
 		return nil, apperror.ErrTooLarge
 	}
 	content, err := io.ReadAll(body)
-	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
+	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge || len(content) > maxJSONBytes {
 		return nil, apperror.ErrTooLarge
 	}
 	if err != nil {
