@@ -111,7 +111,7 @@ scene.describe(() => {
     await app.launch();
     await openItem(app, 'Village market');
     await app.getByRole('button', app.t('news.enlargePicture')).first().click();
-    await expect(app.getByRole('button', app.t('common.gallery.zoomIn'))).toBeVisible();
+    await expect(app.getByRole('button', app.t('common.gallery.next'))).toBeVisible();
   });
 
   scene('news-saved', async ({ app }) => {

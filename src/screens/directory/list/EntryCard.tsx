@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { max } from 'date-fns/max';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -24,7 +25,7 @@ export const EntryCard = memo(function EntryCard({
 }: EntryCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { timeZone, formatDate } = useTime();
+  const { now, timeZone, formatDate } = useTime();
   const { isLargeText } = useTheme();
   const styles = useStyles();
   const { id, name, description, address, event } = entry;
@@ -36,7 +37,8 @@ export const EntryCard = memo(function EntryCard({
 
   return (
     <Card onPress={() => navigation.navigate('EntryDetail', { id })} contentStyle={styles.card}>
-      {event && <DateTile date={timeZone.toWallClock(event.start).date} />}
+      {/* An event that is running stands under today's date. */}
+      {event && <DateTile date={timeZone.toWallClock(max([event.start, now])).date} />}
       {!event && category && !isLargeText && (
         <IconCircle icon={category.icon} tone={category.color} size={44} />
       )}
