@@ -1,4 +1,5 @@
-import { lightFormat, parse } from 'date-fns';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parse } from 'date-fns/parse';
 
 import type { DatePickerProps } from '../PlatformComponents';
 

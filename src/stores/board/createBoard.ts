@@ -1,4 +1,4 @@
-import { differenceInMinutes } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import { openReportsQuery, type PostQuery } from '../../domain/postQuery';
 import type { Post } from '../../services/api/generated';

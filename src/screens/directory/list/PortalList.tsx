@@ -44,6 +44,8 @@ export function PortalList({ rows, header, placeholder, ...props }: PortalListPr
 
   return (
     <FlashList
+      // A hardware keyboard can scroll only what it can focus, and the waste dates hold no control.
+      tabIndex={0}
       data={rows}
       keyExtractor={row => row.id}
       getItemType={row => row.type}
