@@ -12,7 +12,7 @@ import (
 )
 
 // ListPosts shares one cached page between all readers, and adds a signed-in reader's hearts to a
-// copy. Only a reader who has muted someone needs a page of their own.
+// copy. Only a reader who has muted one of its authors needs a page of their own.
 func (h *Handlers) ListPosts(ctx context.Context, request api.ListPostsRequestObject) (api.ListPostsResponseObject, error) {
 	publicResponse, err := getCachedResponse(ctx, h.FeedCache, h.Board, func(ctx context.Context) (any, error) {
 		return h.loadFeedPage(ctx, nil, request.Params)
@@ -27,7 +27,7 @@ func (h *Handlers) ListPosts(ctx context.Context, request api.ListPostsRequestOb
 	if err != nil {
 		return nil, err
 	}
-	if state.HasMutes {
+	if state.MutesAnAuthor {
 		page, err = h.loadFeedPage(ctx, viewer, request.Params)
 		return api.ListPosts200JSONResponse(page), err
 	}
